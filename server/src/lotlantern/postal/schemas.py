@@ -1,0 +1,9 @@
+from lotlantern.api_model import ApiModel
+
+
+class PostalResponse(ApiModel):
+    postal_code: str
+    lat: float
+    lng: float
+    city: str
+    state: str

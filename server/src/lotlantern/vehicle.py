@@ -1,0 +1,50 @@
+"""The vehicle that every report section is asked about."""
+
+from typing import Annotated, Literal
+
+from fastapi import Query
+from pydantic import Field, StringConstraints
+
+from lotlantern.api_model import ApiModel
+
+Powertrain = Literal["gasoline", "diesel", "hybrid", "plug_in_hybrid", "electric"]
+BodyStyle = Literal[
+    "sedan", "coupe", "hatchback", "wagon", "convertible", "suv", "minivan", "van", "pickup"
+]
+CabType = Literal["regular", "extended", "crew"]
+# "2wd" means that the driven axle is unknown: vPIC reports most front-wheel-drive cars as 4x2.
+DriveType = Literal["fwd", "rwd", "2wd", "awd", "4wd"]
+
+_NO_CONTROL_CHARACTERS = r"^[^\x00-\x1f\x7f]*$"
+
+# 17-character VINs start with model year 1981.
+ModelYear = Annotated[int, Field(ge=1981, le=2100)]
+Name = Annotated[
+    str,
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=80, pattern=_NO_CONTROL_CHARACTERS
+    ),
+]
+FreeText = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=200, pattern=_NO_CONTROL_CHARACTERS)
+]
+
+
+class Vehicle(ApiModel):
+    """A model year, with the optional hints that a VIN decode adds."""
+
+    year: ModelYear
+    make: Name
+    model: Name
+    series: FreeText | None = None
+    trim: FreeText | None = None
+    powertrain: Powertrain | None = None
+    body_style: BodyStyle | None = None
+    cab_type: CabType | None = None
+    door_count: Annotated[int, Field(ge=1, le=9)] | None = None
+    drive_type: DriveType | None = None
+    displacement_liters: Annotated[float, Field(gt=0, le=20)] | None = None
+    cylinder_count: Annotated[int, Field(ge=1, le=16)] | None = None
+
+
+VehicleParameters = Annotated[Vehicle, Query()]
