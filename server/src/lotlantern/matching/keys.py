@@ -1,0 +1,7 @@
+from lotlantern.matching.tokens import tokenize
+
+
+def build_model_key(
+    make: str, model: str, series: str | None = None, trim: str | None = None
+) -> str:
+    return f"{''.join(tokenize(make))}:{''.join(tokenize(model))}".lower()
