@@ -3,7 +3,7 @@
 from lotlantern.matching.display import format_make, format_model
 from lotlantern.matching.keys import build_model_key
 from lotlantern.matching.makes import list_source_makes
-from lotlantern.matching.models import NameMatch, is_same_model, match_names
+from lotlantern.matching.models import NameMatch, is_same_model, match_names, match_recall_names
 
 __all__ = [
     "NameMatch",
@@ -13,4 +13,5 @@ __all__ = [
     "is_same_model",
     "list_source_makes",
     "match_names",
+    "match_recall_names",
 ]
