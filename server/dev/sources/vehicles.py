@@ -1,19 +1,10 @@
 """The sample vehicle table, one file in data/vehicles/ for each model."""
 
-import tomllib
-from pathlib import Path
-
-from pydantic import BaseModel, ConfigDict
-
+from dev.sources.records import DATA_DIRECTORY, Record, read_toml
 from lotlantern.vehicle import BodyStyle, CabType, DriveType, Powertrain
 
-DATA_DIRECTORY = Path(__file__).parent / "data"
 PRICE_YEAR = 2026
 YEARLY_VALUE_RETENTION = 0.9
-
-
-class Record(BaseModel):
-    model_config = ConfigDict(frozen=True, extra="forbid")
 
 
 class Trim(Record):
@@ -78,16 +69,20 @@ class SampleModel(Record):
     is_heavy_duty: bool = False
     counts: dict[int, tuple[int, int]]
     trims: list[Trim]
-    recall_names: list[str] = []
-    listing_names: list[str] = []
+    recall_names: tuple[str, ...] = ()
+    listing_names: tuple[str, ...] = ()
     top_topic: str | None = None
-    notable_recalls: list[NotableRecall] = []
-    variants: list[Variant] = []
-    configurations: list[Configuration] = []
+    notable_recalls: tuple[NotableRecall, ...] = ()
+    variants: tuple[Variant, ...] = ()
+    configurations: tuple[Configuration, ...] = ()
 
     @property
     def years(self) -> list[int]:
         return sorted(self.counts)
+
+    @property
+    def powertrains(self) -> set[Powertrain]:
+        return {trim.powertrain for trim in self.trims}
 
     @property
     def display_name(self) -> str:
@@ -98,8 +93,19 @@ class SampleModel(Record):
         return int(round(self.new_price * YEARLY_VALUE_RETENTION ** (PRICE_YEAR - year), -2))
 
 
+class Restricted(Record):
+    """Text that fits only vehicles with one of `powertrains`, from `first_year` on."""
+
+    powertrains: set[Powertrain] | None = None
+    first_year: int = 0
+
+    def is_applicable(self, model: SampleModel, year: int) -> bool:
+        has_powertrain = self.powertrains is None or bool(self.powertrains & model.powertrains)
+        return has_powertrain and year >= self.first_year
+
+
 SAMPLE_MODELS = [
-    SampleModel.model_validate(tomllib.loads(path.read_text(encoding="utf-8")))
+    SampleModel.model_validate(read_toml(path))
     for path in sorted((DATA_DIRECTORY / "vehicles").glob("*.toml"))
 ]
 
@@ -111,3 +117,8 @@ def find_models(year: int, make: str | None = None) -> list[SampleModel]:
         for model in SAMPLE_MODELS
         if year in model.counts and (make is None or model.make.upper() == make.upper())
     ]
+
+
+def find_listed_model(year: int, make: str, name: str) -> SampleModel | None:
+    """Return the model that has `name` among its `listing_names`."""
+    return next((m for m in find_models(year, make) if name.upper() in m.listing_names), None)

@@ -1,0 +1,1 @@
+"""The routes of the real sources, in their wire formats."""
