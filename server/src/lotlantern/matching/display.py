@@ -1,8 +1,55 @@
+"""Makes and models as their manufacturers write them."""
+
+import re
+
+from lotlantern.matching.makes import MAKES_BY_ABBREVIATION
+
+# Words whose case no rule gives.
+_SPELLINGS = """
+    ActiveHybrid allroad AMG and BMW BrightDrop bZ bZ4X C-Max DeVille e-Golf e-tron EcoSport
+    eSprinter EuroVan GMC GranCabrio GranTurismo i-MiEV iA iM INEOS iQ iX iX3 LaCrosse LeSabre
+    Mach-E McLaren MINI ProMaster smart SportWagen SuperCab SuperCrew tC TourX VinFast xA xB xD
+    xDrive 4MATIC 4Runner 4xe eAssist CrewMax Plug-in RAV4 PHEV FHEV MHEV FCEV NISMO
+"""
+_SPELLINGS_BY_KEY = {word.upper().replace("-", ""): word for word in _SPELLINGS.split()}
+_SPELLINGS_BY_KEY |= {"CROSSTREK": "Crosstrek", "SPORTBACK": "Sportback", "IONIQ": "Ioniq"}
+# Other words of up to three letters are initials, such as MDX and GTI.
+_SHORT_WORDS = """
+    AIR ALL BIG CAB CAR ECO EOS FE FIT GEO ION KIA LOW NEW OFF PRO RAM RIO SKY SOL TON VAN VUE
+"""
+_SHORT_WORD_SET = frozenset(_SHORT_WORDS.split())
+_WORD_PATTERNS = (
+    (re.compile(r"F([1-7]50)"), r"F-\1"),
+    (re.compile(r"(M?\d{3}L?)I"), r"\1i"),
+    (re.compile(r"I(\d)"), r"i\1"),
+)
+# vPIC's annotations: "Giulia (952)", "Kicks MPV", "NISSAN Z".
+_ANNOTATION = re.compile(r" \((PHEV|\d+)\)$| MPV$|^(NISSAN|POLESTAR) ", re.IGNORECASE)
+
+
 def format_make(make: str) -> str:
-    return make.upper() if make.upper() in {"BMW", "GMC", "MINI"} else make.title()
+    """Return "Honda" for "HONDA", and "BMW" for "Bmw"."""
+    text = " ".join(make.upper().split())
+    text = MAKES_BY_ABBREVIATION.get(text, text).replace("MERCEDES BENZ", "MERCEDES-BENZ")
+    return " ".join(map(_format_word, text.split()))
 
 
 def format_model(model: str) -> str:
-    return " ".join(
-        w.title() if w.isupper() and w.isalpha() and len(w) > 3 else w for w in model.split()
-    )
+    """Return "Corolla Cross" for "COROLLA CROSS". Words in mixed case keep their case."""
+    return " ".join(map(_format_word, _ANNOTATION.sub("", " ".join(model.split())).split()))
+
+
+def _format_word(word: str) -> str:
+    if spelling := _SPELLINGS_BY_KEY.get(word.upper().replace("-", "")):
+        return spelling
+    if not word.isupper():
+        return word
+    for pattern, replacement in _WORD_PATTERNS:
+        if match := pattern.fullmatch(word):
+            return match.expand(replacement)
+    return re.sub(r"[^\W\d]+", lambda match: _format_letters(match[0]), word)
+
+
+def _format_letters(letters: str) -> str:
+    is_word = len(letters) > 3 and re.search("[AEIOUY]", letters[1:])
+    return letters.capitalize() if is_word or letters in _SHORT_WORD_SET else letters

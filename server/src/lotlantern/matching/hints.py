@@ -4,9 +4,15 @@ import re
 from dataclasses import replace
 from functools import lru_cache
 
-from lotlantern.matching.names import ModelName, find_sizes, parse_alternatives, parse_name
-from lotlantern.matching.tables import DISTINCT_MODELS
-from lotlantern.matching.tokens import tokenize
+from lotlantern.matching.names import (
+    ModelName,
+    find_derived_model,
+    find_sizes,
+    parse_alternatives,
+    parse_name,
+)
+from lotlantern.matching.tables import DISTINCT_MODELS, TRIM_MODELS
+from lotlantern.matching.tokens import POWERTRAIN_TOKENS, find_meaning, tokenize
 from lotlantern.vehicle import Powertrain, Vehicle
 
 _SIZES_BY_TONNAGE = {"1/2": "1500", "3/4": "2500", "1": "3500"}
@@ -25,14 +31,32 @@ def parse_vehicle(vehicle: Vehicle) -> tuple[ModelName, ...]:
 def parse_hinted_name(
     make: str, model: str, series: str, trim: str, powertrain: Powertrain | None
 ) -> tuple[ModelName, ...]:
+    names = parse_alternatives(make, model)
+    tokens = tokenize(f"{model} {series} {trim}")
+    names += [
+        parse_name(make, text) for text in TRIM_MODELS.get(names[0].make, ()) if text in tokens
+    ]
+    if powertrain == "gasoline" and find_meaning(POWERTRAIN_TOKENS, tokens):
+        # vPIC omits the electrification level of some hybrids, but names it in the trim.
+        powertrain = None
     return tuple(
-        _find_electric_model(name, powertrain)
-        or replace(
-            name,
-            numbers=name.numbers or _find_numbers(name, series, trim),
-            powertrain=powertrain or name.powertrain,
-        )
-        for name in parse_alternatives(make, model)
+        _find_electric_model(name, powertrain) or _apply_hints(name, series, trim, powertrain)
+        for name in names
+    )
+
+
+def _apply_hints(
+    name: ModelName, series: str, trim: str, powertrain: Powertrain | None
+) -> ModelName:
+    """The name outranks the hints: a 540i is not a 540e, although vPIC calls it a hybrid."""
+    # A list of trims, such as "GLS / GT", does not say which one this vehicle is.
+    hint_tokens = tokenize(" ".join(text for text in (series, trim) if not re.search("[,/]", text)))
+    return replace(
+        name,
+        derived_model=name.derived_model
+        or find_derived_model(name.make, name.tokens + hint_tokens),
+        numbers=name.numbers or _find_numbers(name, series, trim),
+        powertrain=name.powertrain or powertrain,
     )
 
 

@@ -1,18 +1,41 @@
 """The key under which listings of one model are stored and searched."""
 
 from lotlantern.matching.hints import parse_hinted_name
+from lotlantern.matching.makes import get_canonical_make
+from lotlantern.matching.tables import DERIVED_MODELS, DISTINCT_MODELS
+from lotlantern.vehicle import Powertrain
 
-_HALF_TON_SIZE = "1500"
+_MAXIMUM_KEY_LENGTH = 200
+# One feed vendor cuts model names at this length.
+_TRUNCATED_MODEL_LENGTH = 15
+# Pickups whose sizes are different trucks. A van's size is only its payload.
+SIZED_FAMILIES = frozenset({"CK", "RAM", "SIERRA", "SILVERADO"})
+HALF_TON_SIZE = "1500"
 
 
 def build_model_key(
-    make: str, model: str, series: str | None = None, trim: str | None = None
+    make: str,
+    model: str,
+    series: str | None = None,
+    trim: str | None = None,
+    powertrain: Powertrain | None = None,
 ) -> str:
     """Return a key such as "ford:f150", the same for a feed's spelling and for a report's.
 
-    Body, engine and powertrain are left out. A truck without a stated size counts as a 1500.
+    Body, engine and hybrid variants share their model's key. A pickup without a size is a 1500.
+    `powertrain` only tells an Equinox EV, which vPIC calls "Equinox", from an Equinox.
     """
-    name = parse_hinted_name(make, model, series or "", trim or "", None)[0]
-    size = _HALF_TON_SIZE if name.is_engine_badged else min(name.numbers, default=_HALF_TON_SIZE)
-    suffix = "" if size == _HALF_TON_SIZE else f"-{size}"
-    return f"{name.make}:{name.derived_model or name.family}{suffix}".lower()[:200]
+    complete_model = _complete_truncated_model(make, model)
+    name = parse_hinted_name(make, complete_model, series or "", trim or "", powertrain)[0]
+    size = min(name.numbers, default=HALF_TON_SIZE)
+    suffix = f"-{size}" if name.family in SIZED_FAMILIES and size != HALF_TON_SIZE else ""
+    key = f"{name.make}:{name.derived_model or name.family}{suffix}"
+    return key.lower()[:_MAXIMUM_KEY_LENGTH]
+
+
+def _complete_truncated_model(make: str, model: str) -> str:
+    if len(model) != _TRUNCATED_MODEL_LENGTH:
+        return model
+    canonical_make = get_canonical_make(make)
+    listed = DISTINCT_MODELS.get(canonical_make, ()) + DERIVED_MODELS.get(canonical_make, ())
+    return next((name for name in listed if name.upper().startswith(model.upper())), model)

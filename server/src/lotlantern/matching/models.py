@@ -76,7 +76,10 @@ def _build_candidate(vehicle: Vehicle, make: str, model: str) -> _Candidate | No
 
 
 def _is_same_family(own: ModelName, name: ModelName) -> bool:
-    return own.make == name.make and own.family in name.family_spellings
+    """Either side may be the shorter: the name "ECONOLINE" covers an E-350."""
+    return own.make == name.make and (
+        own.family in name.family_spellings or name.family in own.family_spellings
+    )
 
 
 def _is_ruled_out(vehicle: Vehicle, own: ModelName, name: ModelName) -> bool:
@@ -84,10 +87,16 @@ def _is_ruled_out(vehicle: Vehicle, own: ModelName, name: ModelName) -> bool:
         return True
     if own.derived_model and name.derived_model not in (None, own.derived_model):
         return True
-    is_convertible = find_meaning(BODY_TOKENS, name.qualifiers) == "convertible"
-    if is_convertible and vehicle.body_style in ("sedan", "hatchback", "wagon"):
-        return True
-    return _has_other_powertrain(own, name)
+    return _has_other_body(vehicle, own, name) or _has_other_powertrain(own, name)
+
+
+def _has_other_body(vehicle: Vehicle, own: ModelName, name: ModelName) -> bool:
+    body = find_meaning(BODY_TOKENS, name.qualifiers)
+    own_body = find_meaning(BODY_TOKENS, own.qualifiers)
+    if body and own_body:
+        return body != own_body
+    # The sources disagree on sedans, coupes and hatchbacks, so the hint rules out only this.
+    return body == "convertible" and vehicle.body_style in ("sedan", "hatchback", "wagon")
 
 
 def _has_other_powertrain(own: ModelName, name: ModelName) -> bool:

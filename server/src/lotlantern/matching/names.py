@@ -18,16 +18,20 @@ from lotlantern.matching.tokens import (
 )
 from lotlantern.vehicle import Powertrain
 
-_IGNORED_FIRST_TOKENS = {"NEW", "REDUNDANT", "SCION", "GEO"}
+_FILLER_PREFIX = r"ALL NEW|NEW|REDUNDANT|SCION|GEO|MERCEDES(?! BENZ)"
 # These start the names of several models, so the next token is part of the family.
-_INCOMPLETE_TOKENS = {"GRAND", "MAZDA", "MODEL", "POLESTAR", "SANTA"}
+_INCOMPLETE_TOKENS = {"GRAND", "LAND", "MAZDA", "MODEL", "POLESTAR", "SANTA"}
 _DESCRIPTIVE_TOKENS = (
-    collect_tokens(BODY_TOKENS) | collect_tokens(DRIVE_TOKENS) | collect_tokens(POWERTRAIN_TOKENS)
+    collect_tokens(BODY_TOKENS)
+    | collect_tokens(DRIVE_TOKENS)
+    | collect_tokens(POWERTRAIN_TOKENS) - {"TRON"}
+    | {"SERIES"}
 )
 # Families that are badged by engine: an RX 350 is an RX, while a CX-30 is not a CX.
 _ENGINE_BADGED_FAMILIES = {
     "BMW": re.compile(r"\dSERIES"),
     "INFINITI": re.compile(r"[EFJ]X|[GIM]"),
+    "JAGUAR": re.compile(r"X[EFJK]"),
     "LEXUS": re.compile(r"[A-Z]{2}"),
     "MERCEDESBENZ": re.compile(r"[A-Z]{1,3}"),
 }
@@ -35,13 +39,16 @@ _POWERTRAINS_BY_BADGE_SUFFIX: dict[str, Powertrain] = {
     "D": "diesel",
     "E": "plug_in_hybrid",
     "H": "hybrid",
+    "I": "gasoline",
 }
+# The X and L of "750LXI" and "600HL" are drive and wheelbase.
+_BADGE_SUFFIX = re.compile(r"[CLX]*([DEHI])L?")
 _SIZE = re.compile(r"\b[1-6]500\b")
 
 
 @dataclass(frozen=True)
 class ModelName:
-    """ "SILVERADO 1500 HYBRID" has family SILVERADO, number 1500 and a hybrid powertrain."""
+    """The name SILVERADO 1500 HYBRID has a family, a number and a powertrain."""
 
     make: str
     family: str
@@ -54,6 +61,7 @@ class ModelName:
     powertrain: Powertrain | None
     # Every token after the family.
     qualifiers: Tokens
+    tokens: Tokens
 
 
 @lru_cache(maxsize=20_000)
@@ -63,7 +71,6 @@ def parse_name(make: str, model: str) -> ModelName:
     prefixes = list_prefixes(tokens)
     badged_length = _find_badged_length(canonical_make, prefixes)
     distinct_length = _find_listed_length(DISTINCT_MODELS.get(canonical_make, ()), prefixes)
-    derived_length = _find_listed_length(DERIVED_MODELS.get(canonical_make, ()), prefixes)
     family_length = distinct_length or badged_length or _find_family_length(tokens)
     family, qualifiers = "".join(tokens[:family_length]), tokens[family_length:]
     has_badge = bool(badged_length and qualifiers and qualifiers[0].isdigit())
@@ -71,12 +78,13 @@ def parse_name(make: str, model: str) -> ModelName:
         make=canonical_make,
         family=family,
         family_spellings=frozenset([family] if distinct_length else prefixes),
-        derived_model=prefixes[derived_length - 1] if derived_length else None,
+        derived_model=find_derived_model(canonical_make, tokens),
         numbers=frozenset(qualifiers[:1]) if has_badge else find_sizes(qualifiers),
         is_engine_badged=bool(badged_length),
         powertrain=find_meaning(POWERTRAIN_TOKENS, tokens[1:])
-        or (_POWERTRAINS_BY_BADGE_SUFFIX.get("".join(qualifiers[1:2])) if has_badge else None),
+        or (_find_badge_powertrain(qualifiers) if has_badge else None),
         qualifiers=qualifiers,
+        tokens=tokens,
     )
 
 
@@ -86,14 +94,28 @@ def parse_alternatives(make: str, model: str) -> list[ModelName]:
     return [parse_name(make, text) for text in (model, *others)]
 
 
+def find_derived_model(canonical_make: str, tokens: Tokens) -> str | None:
+    """Other tokens may come between those of the derived model, as in "Yukon Denali XL"."""
+    for model in DERIVED_MODELS.get(canonical_make, ()):
+        model_tokens = tokenize(model)
+        if tokens[:1] == model_tokens[:1] and set(model_tokens) <= set(tokens):
+            return "".join(model_tokens)
+    return None
+
+
 def find_sizes(tokens: Tokens) -> frozenset[str]:
     return frozenset(_SIZE.findall(" ".join(tokens)))
 
 
 def _remove_prefix(make: str, tokens: Tokens) -> Tokens:
-    """Remove a leading make or filler, as in "NISSAN Z" and "NEW BEETLE"."""
-    is_removable = len(tokens) > 1 and tokens[0] in {make.upper(), *_IGNORED_FIRST_TOKENS}
-    return _remove_prefix(make, tokens[1:]) if is_removable else tokens
+    """Make the name start with the model, unlike "NISSAN Z", "NEW BEETLE" or "ELECTRIFIED G80"."""
+    text = re.sub(rf"^(({' '.join(tokenize(make))}|{_FILLER_PREFIX}) )+", "", " ".join(tokens))
+    return tuple(re.sub(r"^(ELECTRIFIED|ELECTRIC) (.+)", r"\2 \1", text).split())
+
+
+def _find_badge_powertrain(qualifiers: Tokens) -> Powertrain | None:
+    suffix = _BADGE_SUFFIX.fullmatch("".join(qualifiers[1:2]))
+    return _POWERTRAINS_BY_BADGE_SUFFIX[suffix[1]] if suffix else None
 
 
 def _apply_renames(canonical_make: str, tokens: Tokens) -> Tokens:

@@ -18,8 +18,9 @@ _SPLIT_CODE = re.compile(r"\b([2-5])[- ](?:D(?:OO)?R\b|(MATIC))")
 POWERTRAIN_TOKENS: dict[Powertrain, set[str]] = {
     "plug_in_hybrid": {"PHEV", "PLUG", "PLUGIN", "ENERGI", "PRIME", "4XE", "IPERFORMANCE"},
     "hybrid": {"HYBRID", "HEV", "FHEV"},
-    "electric": {"EV", "BEV", "ELECTRIC", "ELECTRIFIED", "LIGHTNING"},
+    "electric": {"EV", "BEV", "ELECTRIC", "ELECTRIFIED", "LIGHTNING", "TRON"},
     "diesel": {"DIESEL", "ECODIESEL", "TDI", "BLUETEC", "CDI"},
+    "gasoline": {"GAS"},
 }
 DRIVE_TOKENS: dict[DriveType, set[str]] = {
     "4wd": {"4WD", "4X4"},
@@ -31,9 +32,9 @@ DRIVE_TOKENS: dict[DriveType, set[str]] = {
 BODY_TOKENS: dict[BodyStyle, set[str]] = {
     "convertible": {"CONVERTIBLE", "CABRIOLET", "CABRIO", "ROADSTER", "SPYDER", "SPIDER", "CONV"},
     "wagon": {"WAGON", "SPORTWAGEN", "SPORTWAGON", "AVANT"},
-    "hatchback": {"HATCHBACK", "HATCH", "LIFTBACK", "3DR", "5DR"},
-    "coupe": {"COUPE", "2DR"},
-    "sedan": {"SEDAN", "4DR"},
+    "hatchback": {"HATCHBACK", "HATCH", "LIFTBACK", "HARDTOP"},
+    "coupe": {"COUPE"},
+    "sedan": {"SEDAN"},
     "suv": {"SUV", "MPV", "SAV", "SAC"},
     "van": {"VAN"},
     "pickup": {"PICKUP", "TRUCK"},
@@ -49,6 +50,10 @@ def tokenize(text: str) -> Tokens:
     """Split `text` into upper-case tokens. Punctuation and spacing carry no meaning."""
     joined = _SPLIT_CODE.sub(lambda match: match[1] + (match[2] or "DR"), text.upper())
     return tuple(_TOKEN.findall(joined.replace("&", " AND ")))
+
+
+def find_door_count(tokens: Tokens) -> int | None:
+    return next((int(token[0]) for token in tokens if re.fullmatch(r"\dDR", token)), None)
 
 
 def list_prefixes(tokens: Tokens) -> list[str]:
