@@ -12,7 +12,9 @@ import asyncpg
 from alembic import command
 from alembic.config import Config
 
-PYPROJECT_PATH = Path(__file__).resolve().parents[1] / "pyproject.toml"
+SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
+PYPROJECT_PATH = SERVER_DIRECTORY / "pyproject.toml"
+DEV_DATABASE_NAME = "lotlantern_dev"
 LOCAL_SERVER_URL = "postgresql://localhost/postgres"
 
 
@@ -38,12 +40,16 @@ async def execute_on_server(statement: str) -> None:
         await connection.close()
 
 
+def migrate_database(database_url: str) -> None:
+    command.upgrade(build_alembic_config(database_url), "head")
+
+
 def prepare_database(database_name: str) -> str:
     """Create the database if it is absent, migrate it, and return its address."""
     with suppress(asyncpg.DuplicateDatabaseError):
         asyncio.run(execute_on_server(f'CREATE DATABASE "{database_name}"'))
     database_url = build_database_url(database_name)
-    command.upgrade(build_alembic_config(database_url), "head")
+    migrate_database(database_url)
     return database_url
 
 
