@@ -1,13 +1,19 @@
 """The SQLAlchemy engine and the declarative base of every table."""
 
+from collections.abc import Iterable, Sequence
 from datetime import datetime
 from functools import partial
 from typing import Any, ClassVar
 
 import asyncpg
-from sqlalchemy import DateTime, MetaData, Text
-from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy import DateTime, FromClause, MetaData, Text
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+
+from lotlantern.errors import DatabaseUnavailableError
+
+POOL_SIZE = 10
+CONNECT_TIMEOUT_SECONDS = 8
 
 
 class Base(DeclarativeBase):
@@ -26,6 +32,35 @@ def create_engine(database_url: str) -> AsyncEngine:
     # asyncpg parses database_url itself, because SQLAlchemy's dialect rejects `?sslmode=`.
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=partial(asyncpg.connect, database_url),
+        async_creator=partial(_open_connection, database_url),
         hide_parameters=True,
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=CONNECT_TIMEOUT_SECONDS,
+        pool_pre_ping=True,
+    )
+
+
+async def _open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":
+    try:
+        return await asyncpg.connect(database_url, timeout=CONNECT_TIMEOUT_SECONDS)
+    except (OSError, asyncpg.PostgresError) as error:
+        raise DatabaseUnavailableError(
+            f"Connecting to PostgreSQL raised {type(error).__name__}"
+        ) from error
+
+
+def connect_without_transaction(engine: AsyncEngine) -> AsyncConnection:
+    """Return a connection whose statements each commit, which saves BEGIN and ROLLBACK."""
+    return engine.execution_options(isolation_level="AUTOCOMMIT").connect()
+
+
+async def copy_rows(
+    connection: AsyncConnection, table: FromClause, rows: Iterable[Sequence[object]]
+) -> None:
+    """Insert `rows`, in the table's column order, with COPY. The transaction must have begun."""
+    driver_connection = (await connection.get_raw_connection()).driver_connection
+    assert driver_connection is not None
+    await driver_connection.copy_records_to_table(
+        table.description, records=rows, columns=table.columns.keys()
     )

@@ -11,13 +11,16 @@ class ErrorResponse(ApiModel):
 
 
 class ApiError(Exception):
-    """An error that is returned as `{section, error}`. The message is for logs only."""
+    """An error that is returned as `{section, error}`. The message is logged: keep input out."""
 
     status_code: ClassVar[int] = 500
     code: ClassVar[str] = "internal_error"
 
     def build_response(self, section: str) -> ErrorResponse:
         return ErrorResponse(section=section, error=self.code)
+
+    def build_headers(self) -> dict[str, str]:
+        return {}
 
 
 class InvalidRequestError(ApiError):
@@ -38,3 +41,8 @@ class UpstreamError(ApiError):
 class UpstreamTimeoutError(UpstreamError):
     status_code = 504
     code = "upstream_timeout"
+
+
+class DatabaseUnavailableError(ApiError):
+    status_code = 503
+    code = "database_unavailable"

@@ -20,6 +20,10 @@ class Settings(BaseSettings):
     # Refreshing a full Garage takes 100 vehicles times 6 requests.
     rate_limit_per_minute: int = Field(default=1200, ge=0)
     cors_origins: Annotated[list[str], NoDecode] = []
+    section_timeout_seconds: float = Field(default=10, gt=0)
+    # Longer than a section's timeout, so that a slow fetch still fills the cache for the retry.
+    fetch_timeout_seconds: float = Field(default=30, gt=0)
+    max_cache_entries: int = Field(default=200_000, ge=1)
 
     @field_validator("cors_origins", mode="before")
     @classmethod

@@ -1,5 +1,7 @@
 """The objects that live as long as the application, and their FastAPI dependency."""
 
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from typing import Annotated
 
@@ -7,7 +9,11 @@ import httpx
 from fastapi import Depends, Request
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from lotlantern.cache.upstream_cache import UpstreamCache
+from lotlantern.clock import Clock, get_utc_now
+from lotlantern.database import create_engine
 from lotlantern.settings import Settings
+from lotlantern.sources.client import Sources, create_http_client
 
 
 @dataclass(frozen=True)
@@ -15,6 +21,26 @@ class AppState:
     settings: Settings
     engine: AsyncEngine
     transport: httpx.AsyncBaseTransport | None
+    sources: Sources
+    cache: UpstreamCache
+    clock: Clock
+
+
+@asynccontextmanager
+async def open_app_state(
+    settings: Settings,
+    transport: httpx.AsyncBaseTransport | None = None,
+    clock: Clock = get_utc_now,
+) -> AsyncIterator[AppState]:
+    engine = create_engine(settings.database_url)
+    async with create_http_client(settings, transport) as http_client:
+        sources = Sources(settings, http_client)
+        cache = UpstreamCache(settings, engine, sources, clock)
+        try:
+            yield AppState(settings, engine, transport, sources, cache, clock)
+        finally:
+            await cache.close()
+            await engine.dispose()
 
 
 async def get_app_state(request: Request) -> AppState:

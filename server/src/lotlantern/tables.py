@@ -1,5 +1,9 @@
 """Imports every table, so that `metadata` is complete for Alembic and the tests."""
 
-from lotlantern.database import Base
+import lotlantern.cache.models
+import lotlantern.complaints.models
+import lotlantern.database
+import lotlantern.jobs
+import lotlantern.recalls.models
 
-metadata = Base.metadata
+metadata = lotlantern.database.Base.metadata

@@ -28,6 +28,9 @@ Name = Annotated[
 FreeText = Annotated[
     str, StringConstraints(strip_whitespace=True, max_length=200, pattern=_NO_CONTROL_CHARACTERS)
 ]
+DoorCount = Annotated[int, Field(ge=1, le=9)]
+Displacement = Annotated[float, Field(gt=0, le=20)]
+CylinderCount = Annotated[int, Field(ge=1, le=16)]
 
 
 class Vehicle(ApiModel):
@@ -41,10 +44,10 @@ class Vehicle(ApiModel):
     powertrain: Powertrain | None = None
     body_style: BodyStyle | None = None
     cab_type: CabType | None = None
-    door_count: Annotated[int, Field(ge=1, le=9)] | None = None
+    door_count: DoorCount | None = None
     drive_type: DriveType | None = None
-    displacement_liters: Annotated[float, Field(gt=0, le=20)] | None = None
-    cylinder_count: Annotated[int, Field(ge=1, le=16)] | None = None
+    displacement_liters: Displacement | None = None
+    cylinder_count: CylinderCount | None = None
 
 
 VehicleParameters = Annotated[Vehicle, Query()]

@@ -1,0 +1,1 @@
+"""The upstream cache: PostgreSQL entries under a bounded in-process layer."""

@@ -1,0 +1,15 @@
+"""The operator's commands. They read the same environment variables as the server."""
+
+import typer
+
+from lotlantern.recalls.name_index_command import run_sync_recall_names
+
+cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+
+
+@cli.callback()
+def describe_cli() -> None:
+    """Operate a LotLantern server."""
+
+
+cli.command("sync-recall-names")(run_sync_recall_names)

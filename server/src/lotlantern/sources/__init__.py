@@ -1,0 +1,1 @@
+"""Clients of vPIC, NHTSA and EPA: the only code that knows their wire formats."""
