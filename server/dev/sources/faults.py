@@ -1,6 +1,7 @@
 """The switches that make a stand-in source slow, failing or empty."""
 
 import asyncio
+from contextlib import suppress
 from typing import Annotated, Literal
 
 from fastapi import Depends, Request
@@ -28,9 +29,35 @@ class SimulatedOutageError(Exception):
     """Answered with HTTP 500 and an HTML body."""
 
 
-async def get_faults(request: Request) -> Faults:
-    faults: Faults = request.app.state.faults
-    return faults
+class FaultSwitches:
+    def __init__(self) -> None:
+        self.faults = NO_FAULTS
+        self._changed = asyncio.Event()
+
+    def set_faults(self, faults: Faults) -> None:
+        """Replace the switches, and end the delay of the requests in flight."""
+        self.faults = faults
+        self._changed.set()
+        self._changed = asyncio.Event()
+
+    async def apply_fault(self, source_name: str) -> None:
+        if getattr(self.faults, source_name) == "delay":
+            with suppress(TimeoutError):
+                await asyncio.wait_for(self._changed.wait(), DELAY_SECONDS)
+        if getattr(self.faults, source_name) == "error":
+            raise SimulatedOutageError(source_name)
+
+
+async def get_switches(request: Request) -> FaultSwitches:
+    switches: FaultSwitches = request.app.state.fault_switches
+    return switches
+
+
+Switches = Annotated[FaultSwitches, Depends(get_switches)]
+
+
+async def get_faults(switches: Switches) -> Faults:
+    return switches.faults
 
 
 CurrentFaults = Annotated[Faults, Depends(get_faults)]
@@ -42,11 +69,7 @@ def inject_fault(source_name: str) -> Dependency:
     Only the route with a section's data takes it, because several sections share the name lists.
     """
 
-    async def apply_fault(faults: CurrentFaults) -> None:
-        fault = getattr(faults, source_name)
-        if fault == "delay":
-            await asyncio.sleep(DELAY_SECONDS)
-        elif fault == "error":
-            raise SimulatedOutageError(source_name)
+    async def apply_fault(switches: Switches) -> None:
+        await switches.apply_fault(source_name)
 
     return Dependency(apply_fault)

@@ -1,0 +1,49 @@
+"""The dev entry: the API on the stand-in sources and the sample inventory."""
+
+from pathlib import Path
+
+from fastapi import FastAPI
+from pydantic import SecretStr
+from starlette.middleware.cors import CORSMiddleware
+
+from dev.router import router as dev_router
+from dev.sources.faults import FaultSwitches
+from dev.sources.transport import create_transport
+from lotlantern.app import create_app
+from lotlantern.recalls.name_index_sync import sync_recall_names
+from lotlantern.settings import Settings
+from lotlantern.state import open_app_state
+
+DEV_INVENTORY_TOKEN = "lotlantern-dev-inventory-token-0000"
+
+
+def build_dev_settings(database_url: str, photo_directory: Path) -> Settings:
+    return Settings(
+        database_url=database_url,
+        photo_directory=photo_directory,
+        inventory_token=SecretStr(DEV_INVENTORY_TOKEN),
+        rate_limit_per_minute=0,
+        # The transport routes by path alone, and these host names are reserved.
+        vpic_url="http://vpic.invalid/api",
+        nhtsa_url="http://nhtsa.invalid",
+        nhtsa_files_url="http://nhtsa-files.invalid",
+        epa_url="http://epa.invalid/ws/rest",
+    )
+
+
+async def prepare_sample_data(settings: Settings) -> None:
+    """Drop copies cached under an earlier run's faults, build the name index, and seed."""
+    async with open_app_state(settings, create_transport(FaultSwitches())) as state:
+        await state.cache.clear()
+        await sync_recall_names(state, allow_shrink=True)
+
+
+def create_dev_app(settings: Settings) -> FastAPI:
+    switches = FaultSwitches()
+    app = create_app(settings, create_transport(switches))
+    app.state.fault_switches = switches
+    app.include_router(dev_router, include_in_schema=False)
+    app.add_middleware(
+        CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
+    )
+    return app
