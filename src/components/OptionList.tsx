@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../theme';
+import { AppText } from './AppText';
+import { CardGroup } from './Card';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface OptionsProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: { label: string; value: Value }[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** A single-choice list, for use in a `Sheet`. */
+export function OptionList<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: OptionsProps<Value>): ReactElement {
+  return (
+    <CardGroup role="radiogroup" aria-label={label}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.row}
+          >
+            <AppText variant={isSelected ? 'bodyStrong' : 'body'} style={styles.label}>
+              {option.label}
+            </AppText>
+            {isSelected && <Icon name="check" color="accentText" />}
+          </Touchable>
+        );
+      })}
+    </CardGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 14,
+  },
+  label: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import { Image } from 'expo-image';
+import type { ReactElement } from 'react';
+import { type DimensionValue, View } from 'react-native';
+import coupe from '../../assets/images/coupe.png';
+import hatchback from '../../assets/images/hatchback.png';
+import minivan from '../../assets/images/minivan.png';
+import pickup from '../../assets/images/pickup.png';
+import sedan from '../../assets/images/sedan.png';
+import suv from '../../assets/images/suv.png';
+import { createThemedStyles, radii } from '../theme';
+
+const IMAGES_BY_BODY_STYLE = {
+  sedan,
+  coupe,
+  convertible: coupe,
+  hatchback,
+  wagon: hatchback,
+  suv,
+  minivan,
+  van: minivan,
+  pickup,
+};
+
+interface VehicleArtProps {
+  bodyStyle?: keyof typeof IMAGES_BY_BODY_STYLE | null;
+  width: DimensionValue;
+}
+
+export function VehicleArt({ bodyStyle, width }: VehicleArtProps): ReactElement {
+  return (
+    <Image
+      source={IMAGES_BY_BODY_STYLE[bodyStyle ?? 'sedan']}
+      contentFit="contain"
+      accessibilityLabel=""
+      aria-hidden
+      style={{ width, aspectRatio: 2.5 }}
+    />
+  );
+}
+
+/** The art on a rounded tile, for list rows. */
+export function VehicleThumbnail({ bodyStyle, width }: VehicleArtProps): ReactElement {
+  return (
+    <View style={[useStyles().tile, { width }]}>
+      <VehicleArt bodyStyle={bodyStyle} width="88%" />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  tile: {
+    aspectRatio: 1.5,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control - 2,
+    backgroundColor: colors.surfaceRaised,
+  },
+}));
