@@ -1,0 +1,37 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useContext, useMemo } from 'react';
+import { colorsByScheme, ThemeContext } from '../theme';
+import { RootNavigator } from './RootNavigator';
+import { ToastHost } from './ToastHost';
+import { linking } from './linking';
+
+export function AppNavigation({ initialState }: { initialState?: InitialState }): ReactElement {
+  const scheme = useContext(ThemeContext);
+  const theme = useMemo(() => {
+    const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
+    const { background } = colorsByScheme[scheme];
+    return { ...baseTheme, colors: { ...baseTheme.colors, background } };
+  }, [scheme]);
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={initialState}
+      documentTitle={{ enabled: false }}
+    >
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <BottomSheetModalProvider>
+        <RootNavigator />
+      </BottomSheetModalProvider>
+      <ToastHost />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
+import { Screen, screenStyles } from '../../components/Screen';
+import { TabHeader } from '../../components/TabHeader';
+import { t } from '../../i18n';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen hasPattern>
+      <ScrollView contentContainerStyle={screenStyles.tabContent}>
+        <TabHeader title={t('common.tabs.Settings')} />
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+export function createFakeNetwork(isInitiallyOnline = true) {
+  let isOnline = isInitiallyOnline;
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      listener(isOnline);
+      return () => listeners.delete(listener);
+    },
+    setOnline(value) {
+      isOnline = value;
+      listeners.forEach((listener) => listener(value));
+    },
+  };
+}

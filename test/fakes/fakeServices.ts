@@ -1,0 +1,17 @@
+import { createFakeApi } from './fakeApi';
+import { createFakeNetwork } from './fakeNetwork';
+
+/** `AppServices`, plus `api`, which controls `apiClient`. */
+export function createFakeServices(overrides = {}) {
+  const api = createFakeApi();
+  return {
+    api,
+    apiClient: api.client,
+    clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn(async () => {}) },
+    haptics: { play: jest.fn() },
+    links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    network: createFakeNetwork(),
+    sharing: { shareText: jest.fn(async () => 'shared') },
+    ...overrides,
+  };
+}

@@ -1,0 +1,42 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+import { hideToast } from '../src/store/toastStore';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottomSheet'));
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
+  jest.requireActual('./mocks/flashListLayout'),
+);
+
+// @react-navigation/stack reads React Native's deprecated InteractionManager on import.
+jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
+  __esModule: true,
+  default: () => {},
+}));
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+
+// Queries schedule their garbage collection minutes ahead, which must not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout,
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval,
+});
+
+beforeEach(async () => {
+  hideToast();
+  await AsyncStorage.clear();
+});
