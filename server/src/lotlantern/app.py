@@ -11,10 +11,15 @@ from starlette.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
 from lotlantern.clock import Clock, get_utc_now
+from lotlantern.complaints.router import router as complaints_router
 from lotlantern.error_handling import ERROR_RESPONSES, RequestMiddleware, register_error_handlers
 from lotlantern.health.router import router as health_router
+from lotlantern.inventory.photos.static import mount_photos
+from lotlantern.inventory.router import router as inventory_router
 from lotlantern.jobs import Job
+from lotlantern.listings.router import router as listings_router
 from lotlantern.logs import configure_logging
+from lotlantern.postal.router import router as postal_router
 from lotlantern.rate_limit import RateLimiter
 from lotlantern.scheduler import JOBS, run_scheduler
 from lotlantern.settings import Settings
@@ -55,6 +60,12 @@ def create_app(
     register_error_handlers(app)
     app.include_router(health_router)
     app.include_router(vin_router)
+    app.include_router(complaints_router)
+    app.include_router(postal_router)
+    app.include_router(listings_router)
+    if settings.inventory_token:
+        app.include_router(inventory_router)
+    mount_photos(app, settings.photo_directory)
     return app
 
 

@@ -10,6 +10,8 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from lotlantern.cache.maintenance import purge_entries, refresh_entries
 from lotlantern.cache.resources import SOURCE_RESOURCES
+from lotlantern.inventory.expiry import expire_listings
+from lotlantern.complaints.lists import COMPLAINT_LIST
 from lotlantern.jobs import Job, run_job_if_due
 from lotlantern.recalls.name_index_sync import sync_recall_names
 from lotlantern.sources.client import use_background_priority
@@ -23,7 +25,8 @@ logger = structlog.get_logger()
 
 async def refresh_cache(state: AppState) -> None:
     with use_background_priority():
-        await refresh_entries(state.cache, state.engine, SOURCE_RESOURCES, state.clock())
+        resources = (*SOURCE_RESOURCES, COMPLAINT_LIST)
+        await refresh_entries(state.cache, state.engine, resources, state.clock())
 
 
 async def purge_cache(state: AppState) -> None:
@@ -34,6 +37,7 @@ JOBS = (
     Job("sync_recall_names", timedelta(days=1), sync_recall_names),
     Job("refresh_cache", timedelta(hours=1), refresh_cache),
     Job("purge_cache", timedelta(minutes=10), purge_cache),
+    Job("expire_listings", timedelta(hours=1), expire_listings),
 )
 
 

@@ -3,6 +3,7 @@
 import lotlantern.cache.models
 import lotlantern.complaints.models
 import lotlantern.database
+import lotlantern.inventory.models
 import lotlantern.jobs
 import lotlantern.recalls.models
 

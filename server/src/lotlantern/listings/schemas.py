@@ -4,7 +4,7 @@ from typing import Annotated, Literal
 from pydantic import Field
 
 from lotlantern.api_model import ApiModel
-from lotlantern.vehicle import FreeText, ModelYear, Name
+from lotlantern.vehicle import FreeText, ModelYear, Name, Powertrain
 
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
@@ -18,6 +18,7 @@ class ListingsParameters(ApiModel):
     make: Name | None = None
     model: Name | None = None
     series: FreeText | None = None
+    powertrain: Powertrain | None = None
     year_from: ModelYear | None = None
     year_to: ModelYear | None = None
     max_price: Annotated[int, Field(ge=1, le=100_000_000)] | None = None

@@ -1,0 +1,128 @@
+"""Dealers, their listings and the listings' photos."""
+
+from collections.abc import Iterable
+from datetime import UTC, datetime, timedelta
+from typing import TypeVar
+from uuid import UUID, uuid5
+
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    ForeignKey,
+    ForeignKeyConstraint,
+    Index,
+    Text,
+    UniqueConstraint,
+    any_,
+    bindparam,
+    literal,
+)
+from sqlalchemy.orm import InstrumentedAttribute, Mapped, mapped_column
+
+from lotlantern.database import Base
+
+LISTING_LIFETIME = timedelta(days=14)
+# Takes the statement parameter `now`.
+EXPIRY_CUTOFF = bindparam("now", type_=DateTime(timezone=True)) - LISTING_LIFETIME
+# 17-character VINs start with model year 1981.
+MIN_MODEL_YEAR = 1981
+_Value = TypeVar("_Value")
+_LISTING_NAMESPACE = UUID("6f1d0c52-8f0b-4a4e-9a57-3c1e7d2b9a10")
+
+
+def get_max_model_year() -> int:
+    return datetime.now(UTC).year + 2
+
+
+def build_listing_id(vin: str) -> UUID:
+    """Derive the id from `vin`, so that it is stable across imports and a VIN is listed once."""
+    return uuid5(_LISTING_NAMESPACE, vin)
+
+
+def is_any_of(
+    column: InstrumentedAttribute[_Value], values: Iterable[_Value]
+) -> ColumnElement[bool]:
+    """Like `in_`, with one array parameter, since a statement takes at most 32,767 parameters."""
+    return column == any_(literal(list(values), ARRAY(column.type)))
+
+
+class DealerRow(Base):
+    __tablename__ = "dealers"
+    __table_args__ = (
+        UniqueConstraint("lng", "lat", "id"),
+        Index(None, "imported_at"),
+    )
+
+    id: Mapped[int] = mapped_column(primary_key=True)
+    slug: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
+    website: Mapped[str]
+    photo_hosts: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    postal_code: Mapped[str]
+    city: Mapped[str]
+    state: Mapped[str]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    # A feed is the whole inventory, so this is the `updatedAt` of all the dealer's listings, and
+    # an import writes only the listings that changed. Null until the first import and on expiry.
+    imported_at: Mapped[datetime | None]
+    listing_count: Mapped[int] = mapped_column(server_default="0")
+
+
+class ListingRow(Base):
+    __tablename__ = "listings"
+    __table_args__ = (
+        # The foreign key keeps the copy of the dealer's coordinates current.
+        ForeignKeyConstraint(
+            ["dealer_id", "lat", "lng"],
+            ["dealers.id", "dealers.lat", "dealers.lng"],
+            onupdate="CASCADE",
+        ),
+        # The first two indexes cover their queries. This one serves model search and price context.
+        # Longitude precedes latitude because the US is wider than it is tall.
+        Index(
+            "ix_listings_model",
+            *("model_key", "year", "lng", "lat", "mileage"),
+            postgresql_include=["price", "dealer_id", "id"],
+        ),
+        Index(
+            "ix_listings_dealer",
+            *("dealer_id", "make", "id"),
+            postgresql_include=["year", "price", "mileage"],
+        ),
+        Index("ix_listings_name", "make", "model_key", "model"),
+    )
+
+    id: Mapped[UUID] = mapped_column(primary_key=True)
+    dealer_id: Mapped[int]
+    lat: Mapped[float]
+    lng: Mapped[float]
+    vin: Mapped[str]
+    year: Mapped[int]
+    make: Mapped[str]
+    model: Mapped[str]
+    trim: Mapped[str | None]
+    model_key: Mapped[str]
+    price: Mapped[int | None]
+    mileage: Mapped[int | None]
+    url: Mapped[str | None]
+    price_cut_amount: Mapped[int | None]
+    price_cut_at: Mapped[datetime | None]
+
+
+class PhotoRow(Base):
+    __tablename__ = "listing_photos"
+    __table_args__ = (
+        Index(None, "name"),
+        Index(None, "source_url", postgresql_using="hash"),
+    )
+
+    listing_id: Mapped[UUID] = mapped_column(
+        ForeignKey("listings.id", ondelete="CASCADE"), primary_key=True
+    )
+    is_uploaded: Mapped[bool] = mapped_column(primary_key=True)
+    position: Mapped[int] = mapped_column(primary_key=True)
+    # Null if `source_url` returned an unusable file, which is then not downloaded again.
+    name: Mapped[str | None]
+    source_url: Mapped[str | None]

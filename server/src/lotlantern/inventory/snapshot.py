@@ -1,0 +1,131 @@
+"""Makes a dealer's listings equal to a feed, inside the caller's transaction."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import RowMapping, delete, func, select, update
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncConnection
+
+from lotlantern.inventory.feed.cars import Feed, FeedCar
+from lotlantern.inventory.models import DealerRow, ListingRow, build_listing_id, is_any_of
+from lotlantern.inventory.photos.collection import PhotoNames
+from lotlantern.inventory.photos.links import link_feed_photos
+from lotlantern.inventory.schemas import ListingChanges
+from lotlantern.matching import build_model_key, format_make, format_model
+
+ListingValues = dict[str, object]
+
+_NO_PRICE_CUT: ListingValues = {"price_cut_amount": None, "price_cut_at": None}
+
+
+def build_price_cut(
+    current: RowMapping | None, price: int | None, imported_at: datetime
+) -> ListingValues:
+    """Record a lower `price` as a cut, and keep the cut while the price stays the same."""
+    if current is None or current["price"] is None or price is None or price > current["price"]:
+        return _NO_PRICE_CUT
+    if price == current["price"]:
+        return {name: current[name] for name in _NO_PRICE_CUT}
+    return {"price_cut_amount": current["price"] - price, "price_cut_at": imported_at}
+
+
+def build_listing_values(
+    dealer: DealerRow, car: FeedCar, current: RowMapping | None, imported_at: datetime
+) -> ListingValues:
+    return {
+        "id": build_listing_id(car.vin),
+        "dealer_id": dealer.id,
+        "lat": dealer.lat,
+        "lng": dealer.lng,
+        "vin": car.vin,
+        "year": car.year,
+        "make": format_make(car.make),
+        "model": format_model(car.model),
+        "trim": car.trim,
+        "model_key": build_model_key(car.make, car.model, trim=car.trim),
+        "price": car.price,
+        "mileage": car.mileage,
+        "url": car.url,
+        **build_price_cut(current, car.price, imported_at),
+    }
+
+
+async def upsert_listings(connection: AsyncConnection, rows: list[ListingValues]) -> None:
+    if rows:
+        statement = insert(ListingRow)
+        await connection.execute(
+            statement.on_conflict_do_update(
+                index_elements=[ListingRow.id], set_=dict(statement.excluded.items())
+            ),
+            rows,
+        )
+
+
+async def delete_listings(connection: AsyncConnection, listing_ids: set[UUID]) -> set[int]:
+    """Delete the listings, and return the ids of the dealers that had any of them."""
+    return set(
+        await connection.scalars(
+            delete(ListingRow)
+            .where(is_any_of(ListingRow.id, listing_ids))
+            .returning(ListingRow.dealer_id)
+        )
+    )
+
+
+async def clear_prices(connection: AsyncConnection, listing_ids: set[UUID]) -> None:
+    await connection.execute(
+        update(ListingRow)
+        .where(is_any_of(ListingRow.id, listing_ids))
+        .values(price=None, **_NO_PRICE_CUT)
+    )
+
+
+async def update_listing_counts(connection: AsyncConnection, dealer_ids: set[int]) -> None:
+    listing_count = select(func.count()).where(ListingRow.dealer_id == DealerRow.id)
+    await connection.execute(
+        update(DealerRow)
+        .where(is_any_of(DealerRow.id, dealer_ids))
+        .values(listing_count=listing_count.scalar_subquery())
+    )
+
+
+async def apply_snapshot(
+    connection: AsyncConnection,
+    dealer: DealerRow,
+    feed: Feed,
+    photo_names: PhotoNames,
+    imported_at: datetime,
+) -> ListingChanges:
+    result = await connection.execute(select(ListingRow).where(ListingRow.dealer_id == dealer.id))
+    current = {row["id"]: row for row in result.mappings()}
+    cars = {build_listing_id(car.vin): car for car in feed.cars}
+    changed_rows = {
+        listing_id: values
+        for listing_id, car in cars.items()
+        if (values := build_listing_values(dealer, car, current.get(listing_id), imported_at))
+        != dict(current.get(listing_id, {}))
+    }
+    added_ids = cars.keys() - current.keys()
+    absent_ids = current.keys() - cars.keys()
+    # A bad row shows that its car is still for sale, but does not confirm the previous price.
+    retained_ids = absent_ids & {build_listing_id(row.vin) for row in feed.bad_rows if row.vin}
+    delisted_ids = absent_ids - retained_ids
+
+    # An added VIN may be listed by another dealer, whose photos and price history go with it.
+    affected_dealer_ids = await delete_listings(connection, delisted_ids | added_ids)
+    await clear_prices(connection, retained_ids)
+    await upsert_listings(connection, list(changed_rows.values()))
+    relinked_ids = await link_feed_photos(connection, feed.cars, photo_names)
+    await update_listing_counts(connection, affected_dealer_ids | {dealer.id})
+    await connection.execute(
+        update(DealerRow).where(DealerRow.id == dealer.id).values(imported_at=imported_at)
+    )
+    changed_count = len((changed_rows.keys() | relinked_ids) - added_ids)
+    return ListingChanges(
+        added_count=len(added_ids),
+        changed_count=changed_count,
+        unchanged_count=len(cars) - len(added_ids) - changed_count,
+        retained_count=len(retained_ids),
+        delisted_count=len(delisted_ids),
+    )
