@@ -9,7 +9,9 @@ from typing import Annotated
 
 import typer
 
-from dev.main import DEV_INVENTORY_TOKEN, build_dev_settings, create_dev_app, prepare_sample_data
+from dev.addresses import build_base_url
+from dev.inventory.token import DEV_INVENTORY_TOKEN
+from dev.main import build_dev_settings, create_dev_app, prepare_sample_data
 from dev.samples import SAMPLES
 from lotlantern.logs import configure_logging
 from lotlantern.settings import Settings
@@ -65,7 +67,8 @@ def start_server(
     prepare_launch(host, port)
     configure_logging()
     with open_storage(is_temporary) as settings:
-        asyncio.run(prepare_sample_data(settings))
+        typer.echo("Preparing the sample data.")
+        asyncio.run(prepare_sample_data(settings, build_base_url(host, port)))
         print_samples()
         serve_app(create_dev_app(settings), host, port)
 

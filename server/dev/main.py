@@ -6,6 +6,9 @@ from fastapi import FastAPI
 from pydantic import SecretStr
 from starlette.middleware.cors import CORSMiddleware
 
+from dev.inventory.dealer_pages import router as dealer_pages_router
+from dev.inventory.seed import seed_inventory
+from dev.inventory.token import DEV_INVENTORY_TOKEN
 from dev.router import router as dev_router
 from dev.sources.faults import FaultSwitches
 from dev.sources.transport import create_transport
@@ -13,8 +16,6 @@ from lotlantern.app import create_app
 from lotlantern.recalls.name_index_sync import sync_recall_names
 from lotlantern.settings import Settings
 from lotlantern.state import open_app_state
-
-DEV_INVENTORY_TOKEN = "lotlantern-dev-inventory-token-0000"
 
 
 def build_dev_settings(database_url: str, photo_directory: Path) -> Settings:
@@ -31,11 +32,15 @@ def build_dev_settings(database_url: str, photo_directory: Path) -> Settings:
     )
 
 
-async def prepare_sample_data(settings: Settings) -> None:
-    """Drop copies cached under an earlier run's faults, build the name index, and seed."""
+async def prepare_sample_data(settings: Settings, base_url: str) -> None:
+    """Drop copies cached under an earlier run's faults, build the name index, and seed.
+
+    The sample dealers' links start with `base_url`, the address of this server.
+    """
     async with open_app_state(settings, create_transport(FaultSwitches())) as state:
         await state.cache.clear()
         await sync_recall_names(state, allow_shrink=True)
+    await seed_inventory(settings, base_url)
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
@@ -43,6 +48,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
     app = create_app(settings, create_transport(switches))
     app.state.fault_switches = switches
     app.include_router(dev_router, include_in_schema=False)
+    app.include_router(dealer_pages_router)
     app.add_middleware(
         CORSMiddleware, allow_origins=["*"], allow_methods=["*"], allow_headers=["*"]
     )

@@ -59,9 +59,13 @@ def exit_on_signal(_: int, __: FrameType | None) -> None:
     sys.exit(0)
 
 
-def prepare_launch(host: str, port: int) -> None:
+def handle_stop_signals() -> None:
     for stop_signal in STOP_SIGNALS:
         signal.signal(stop_signal, exit_on_signal)
+
+
+def prepare_launch(host: str, port: int) -> None:
+    handle_stop_signals()
     check_port(host, port)
     check_postgresql()
 
