@@ -10,9 +10,11 @@ from starlette.middleware.body_limit import RequestBodyLimitMiddleware
 from starlette.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import GZipMiddleware
 
+from lotlantern.catalog.router import router as catalog_router
 from lotlantern.clock import Clock, get_utc_now
 from lotlantern.complaints.router import router as complaints_router
 from lotlantern.error_handling import ERROR_RESPONSES, RequestMiddleware, register_error_handlers
+from lotlantern.fuel.router import router as fuel_router
 from lotlantern.health.router import router as health_router
 from lotlantern.inventory.photos.static import mount_photos
 from lotlantern.inventory.router import router as inventory_router
@@ -21,6 +23,8 @@ from lotlantern.listings.router import router as listings_router
 from lotlantern.logs import configure_logging
 from lotlantern.postal.router import router as postal_router
 from lotlantern.rate_limit import RateLimiter
+from lotlantern.ratings.router import router as ratings_router
+from lotlantern.recalls.router import router as recalls_router
 from lotlantern.scheduler import JOBS, run_scheduler
 from lotlantern.settings import Settings
 from lotlantern.state import AppState, open_app_state
@@ -60,7 +64,11 @@ def create_app(
     register_error_handlers(app)
     app.include_router(health_router)
     app.include_router(vin_router)
+    app.include_router(recalls_router)
     app.include_router(complaints_router)
+    app.include_router(ratings_router)
+    app.include_router(fuel_router)
+    app.include_router(catalog_router)
     app.include_router(postal_router)
     app.include_router(listings_router)
     if settings.inventory_token:

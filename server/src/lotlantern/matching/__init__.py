@@ -1,17 +1,35 @@
 """Make and model name rules. Pure functions; docs/matching.md explains them."""
 
+from lotlantern.matching.choices import list_model_choices
 from lotlantern.matching.display import format_make, format_model
+from lotlantern.matching.hints import get_powertrain, is_heavy_duty
 from lotlantern.matching.keys import build_model_key
-from lotlantern.matching.makes import list_source_makes
-from lotlantern.matching.models import NameMatch, is_same_model, match_names, match_recall_names
+from lotlantern.matching.makes import get_brand, get_canonical_make, list_source_makes
+from lotlantern.matching.models import (
+    NameMatch,
+    format_searched_names,
+    has_family_name,
+    is_same_model,
+    match_names,
+    match_recall_names,
+    match_tested_names,
+)
 
 __all__ = [
     "NameMatch",
     "build_model_key",
     "format_make",
     "format_model",
+    "format_searched_names",
+    "get_brand",
+    "get_canonical_make",
+    "get_powertrain",
+    "has_family_name",
+    "is_heavy_duty",
     "is_same_model",
+    "list_model_choices",
     "list_source_makes",
     "match_names",
     "match_recall_names",
+    "match_tested_names",
 ]

@@ -2,7 +2,7 @@
 
 import re
 
-from lotlantern.matching.makes import MAKES_BY_ABBREVIATION
+from lotlantern.matching.makes import COMPANY_TOKENS, MAKES_BY_ABBREVIATION
 
 # Words whose case no rule gives.
 _SPELLINGS = """
@@ -31,7 +31,7 @@ def format_make(make: str) -> str:
     """Return "Honda" for "HONDA", and "BMW" for "Bmw"."""
     text = " ".join(make.upper().split())
     text = MAKES_BY_ABBREVIATION.get(text, text).replace("MERCEDES BENZ", "MERCEDES-BENZ")
-    return " ".join(map(_format_word, text.split()))
+    return " ".join(_format_word(word) for word in text.split() if word not in COMPANY_TOKENS)
 
 
 def format_model(model: str) -> str:

@@ -18,6 +18,9 @@ from lotlantern.vehicle import Powertrain, Vehicle
 _SIZES_BY_TONNAGE = {"1/2": "1500", "3/4": "2500", "1": "3500"}
 _TONNAGE = re.compile(r"(?<![\d/])(1/2|3/4|1) TON")
 _SIZES_BY_TOKEN = {"HD": {"2500", "3500"}, "LD": {"1500"}, "LTD": {"1500"}}
+_HEAVY_DUTY_MODEL = re.compile(
+    r"FORD ([EF][2-7]50|EXCURSION)|HUMMER H[12]|NISSAN NV|\w+ (PROMASTER|SPRINTER)"
+)
 
 
 def parse_vehicle(vehicle: Vehicle) -> tuple[ModelName, ...]:
@@ -25,6 +28,20 @@ def parse_vehicle(vehicle: Vehicle) -> tuple[ModelName, ...]:
     return parse_hinted_name(
         vehicle.make, vehicle.model, vehicle.series or "", vehicle.trim or "", vehicle.powertrain
     )
+
+
+def is_heavy_duty(vehicle: Vehicle) -> bool:
+    """Return whether the vehicle is over the weight up to which EPA rates fuel economy."""
+    name = parse_vehicle(vehicle)[0]
+    if name.family == "TITAN":
+        return "XD" in tokenize(f"{vehicle.model} {vehicle.series} {vehicle.trim}")
+    has_heavy_size = bool(name.numbers) and not name.is_engine_badged and "1500" not in name.numbers
+    return has_heavy_size or bool(_HEAVY_DUTY_MODEL.fullmatch(f"{name.make} {name.family}"))
+
+
+def get_powertrain(vehicle: Vehicle) -> Powertrain | None:
+    """Return the powertrain that the model's name states (RAV4 Prime), or else the hint."""
+    return parse_vehicle(vehicle)[0].powertrain
 
 
 @lru_cache(maxsize=2_000)
@@ -36,7 +53,7 @@ def parse_hinted_name(
     names += [
         parse_name(make, text) for text in TRIM_MODELS.get(names[0].make, ()) if text in tokens
     ]
-    if powertrain == "gasoline" and find_meaning(POWERTRAIN_TOKENS, tokens):
+    if powertrain == "gasoline" and find_meaning(POWERTRAIN_TOKENS, tokens) is not None:
         # vPIC omits the electrification level of some hybrids, but names it in the trim.
         powertrain = None
     return tuple(

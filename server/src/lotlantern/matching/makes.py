@@ -18,13 +18,13 @@ _MAKE_GROUPS = (
 _GROUPS_BY_TOKENS = {tokenize(make): group for group in _MAKE_GROUPS for make in group}
 # Dealer feeds use these; no source does.
 MAKES_BY_ABBREVIATION = {"CHEVY": "CHEVROLET", "MERCEDES": "MERCEDES-BENZ", "VW": "VOLKSWAGEN"}
-_COMPANY_TOKENS = {"AUTOMOTIVE", "MOTORS"}
+COMPANY_TOKENS = {"AUTOMOTIVE", "MOTORS"}
 
 
 def get_brand(make: str) -> str:
     """Return one string for every spelling of `make`."""
     tokens = tokenize(MAKES_BY_ABBREVIATION.get(make.upper(), make))
-    return "".join(token for token in tokens if token not in _COMPANY_TOKENS)
+    return "".join(token for token in tokens if token not in COMPANY_TOKENS)
 
 
 @lru_cache(maxsize=2_000)

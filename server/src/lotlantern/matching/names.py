@@ -97,7 +97,7 @@ def parse_alternatives(make: str, model: str) -> list[ModelName]:
 def find_derived_model(canonical_make: str, tokens: Tokens) -> str | None:
     """Other tokens may come between those of the derived model, as in "Yukon Denali XL"."""
     for model in DERIVED_MODELS.get(canonical_make, ()):
-        model_tokens = tokenize(model)
+        model_tokens = _apply_renames(canonical_make, tokenize(model))
         if tokens[:1] == model_tokens[:1] and set(model_tokens) <= set(tokens):
             return "".join(model_tokens)
     return None

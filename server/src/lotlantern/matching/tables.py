@@ -102,10 +102,9 @@ DISTINCT_MODELS: dict[str, tuple[str, ...]] = {
 }
 
 # Models that are sold and rated separately, but whose recalls NHTSA may file under the base name.
-# Each is a family and the tokens that follow it.
 DERIVED_MODELS: dict[str, tuple[str, ...]] = {
     "CADILLAC": ("Escalade ESV", "Escalade EXT"),
-    "DODGE": ("Caravan Grand",),
+    "DODGE": ("Grand Caravan",),
     "FORD": ("Explorer Sport Trac",),
     "GMC": ("Yukon XL",),
     "HYUNDAI": ("Elantra GT", "Elantra Touring", "Genesis Coupe", "Santa Fe Sport", "Santa Fe XL"),
@@ -113,7 +112,7 @@ DERIVED_MODELS: dict[str, tuple[str, ...]] = {
     "NISSAN": ("Rogue Select", "Versa Note"),
     "TOYOTA": ("Camry Solara", "Corolla iM", "Yaris iA"),
     "VOLKSWAGEN": ("Atlas Cross Sport", "Golf Alltrack", "Golf GTI", "Golf R", "Golf SportWagen"),
-    "VOLVO": ("S60 CC", "V60 CC", "V90 CC"),
+    "VOLVO": ("S60 Cross Country", "V60 Cross Country", "V90 Cross Country"),
 }
 
 # Names that are a trim or suffix in one source and a whole model name in another.

@@ -1,0 +1,58 @@
+"""A vehicle's fuel economy, with the other configurations and the national prices."""
+
+import asyncio
+from functools import partial
+
+from lotlantern.cache.resources import EPA_PRICES
+from lotlantern.fuel.configurations import Configuration, list_configurations
+from lotlantern.fuel.records import build_fuel_economy
+from lotlantern.fuel.schemas import (
+    CombinedRange,
+    FuelOption,
+    FuelParameters,
+    FuelPrices,
+    FuelResponse,
+)
+from lotlantern.fuel.selection import filter_equal_fits, has_other_engine
+from lotlantern.matching import is_heavy_duty
+from lotlantern.sections import memoize_section
+from lotlantern.state import AppState
+from lotlantern.vehicle import Vehicle
+
+
+async def get_fuel(state: AppState, parameters: FuelParameters) -> FuelResponse:
+    key = ("fuel", parameters)
+    return await memoize_section(state, key, partial(_build_fuel, state, parameters))
+
+
+async def _build_fuel(state: AppState, parameters: FuelParameters) -> FuelResponse:
+    vehicle = Vehicle(**parameters.model_dump(exclude={"fuel_vehicle_id"}))
+    configurations, prices = await asyncio.gather(
+        list_configurations(state, vehicle), state.cache.get(EPA_PRICES)
+    )
+    items = configurations.items
+    # An id of another model or year is ignored, and never sent upstream.
+    chosen = next((c for c in items if c.record.vehicle_id == parameters.fuel_vehicle_id), None)
+    selected = chosen or _find_best_fit(vehicle, items)
+    is_unrated = selected is None and is_heavy_duty(vehicle)
+    return FuelResponse(
+        configuration=build_fuel_economy(selected.record, selected.label) if selected else None,
+        options=[FuelOption(fuel_vehicle_id=c.record.vehicle_id, label=c.label) for c in items],
+        combined_range=_find_combined_range(vehicle, items) if selected and not chosen else None,
+        is_heavy_duty=is_unrated,
+        prices=FuelPrices(**prices.value.model_dump()),
+        is_model_matched=bool(items) or is_unrated,
+        searched_names=configurations.searched_names,
+        fetched_at=min(configurations.fetched_at, prices.fetched_at),
+    )
+
+
+def _find_best_fit(vehicle: Vehicle, items: list[Configuration]) -> Configuration | None:
+    """Another engine's figure is never presented as the vehicle's own."""
+    return items[0] if items and not has_other_engine(vehicle, items[0].record) else None
+
+
+def _find_combined_range(vehicle: Vehicle, items: list[Configuration]) -> CombinedRange | None:
+    fits = filter_equal_fits(vehicle, [configuration.record for configuration in items])
+    values = {record.combined for record in fits}
+    return CombinedRange(minimum=min(values), maximum=max(values)) if len(values) > 1 else None
