@@ -70,10 +70,9 @@ def render_layers(body_style: str) -> tuple[Image.Image, Image.Image]:
     art = (ART_DIRECTORY / f"{body_style}.svg").read_text(encoding="utf-8")
     paint_path = re.findall(r'<path id="\w+-paint"[^>]*/>', art)[0]
     unpainted_art = art.replace(paint_path, re.sub(r'fill="[^"]*"', 'fill="none"', paint_path))
-    return (
-        render_svg(paint_path, ART_VIEW_BOX, CLOSE_UP_WIDTH).getchannel("A"),
-        render_svg(unpainted_art, ART_VIEW_BOX, CLOSE_UP_WIDTH),
-    )
+    details = render_svg(unpainted_art, ART_VIEW_BOX, CLOSE_UP_WIDTH)
+    paint_mask = render_svg(paint_path, ART_VIEW_BOX, CLOSE_UP_WIDTH // 2).getchannel("A")
+    return paint_mask.resize(details.size), details
 
 
 @cached({}, condition=Condition())

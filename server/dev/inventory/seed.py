@@ -4,16 +4,16 @@ import asyncio
 import csv
 import io
 from dataclasses import replace
-from datetime import datetime, timedelta
+from datetime import timedelta
 
 import httpx
 from pydantic import HttpUrl
-from sqlalchemy import Row, select
+from sqlalchemy import select
 
-from dev.inventory.dealers import SampleDealer
+from dev.inventory.dealers import DEALERS, SampleDealer
 from dev.inventory.photos import PHOTO_HOST, list_photo_urls, serve_photo
 from dev.inventory.stock import SampleCar, generate_stock
-from lotlantern.inventory.dealers import save_dealer
+from lotlantern.inventory.dealers import get_dealer, save_dealer
 from lotlantern.inventory.models import DealerRow
 from lotlantern.inventory.schemas import DealerRegistration
 from lotlantern.inventory.service import import_feed
@@ -22,6 +22,7 @@ from lotlantern.state import AppState, open_app_state
 
 # Importing again after this long keeps the cars from expiring.
 REFRESH_INTERVAL = timedelta(days=1)
+CONCURRENCY = 1
 HEADERS = ("VIN", "Year", "Make", "Model", "Trim", "Price", "Mileage", "Photo URLs", "VDP URL")
 
 
@@ -42,7 +43,14 @@ def write_feed(cars: list[SampleCar], website: HttpUrl) -> bytes:
     return output.getvalue().encode()
 
 
-async def register_dealer(state: AppState, dealer: SampleDealer, website: HttpUrl) -> None:
+async def has_listings(state: AppState, dealer: SampleDealer) -> bool:
+    async with state.engine.connect() as connection:
+        return (await get_dealer(connection, dealer.slug)).listing_count > 0
+
+
+async def seed_dealer(
+    state: AppState, dealer: SampleDealer, cars: list[SampleCar], website: HttpUrl
+) -> None:
     registration = DealerRegistration(
         slug=dealer.slug,
         name=dealer.name,
@@ -51,39 +59,40 @@ async def register_dealer(state: AppState, dealer: SampleDealer, website: HttpUr
         photo_hosts=[PHOTO_HOST],
     )
     await save_dealer(state.engine, registration)
+    if not await has_listings(state, dealer):
+        # An earlier feed with the prices before their cuts.
+        earlier_cars = [
+            replace(car, price=car.price + car.price_cut)
+            for car in cars
+            if car.price and car.price_cut
+        ]
+        await import_feed(state, dealer.slug, write_feed(earlier_cars, website), is_forced=True)
+    await import_feed(state, dealer.slug, write_feed(cars, website), is_forced=True)
 
 
-async def seed_price_history(
-    state: AppState, dealer: SampleDealer, cars: list[SampleCar], website: HttpUrl
-) -> None:
-    """Import an earlier feed with the prices before their cuts."""
-    earlier_cars = [
-        replace(car, price=car.price + car.price_cut) for car in cars if car.price and car.price_cut
-    ]
-    await import_feed(state, dealer.slug, write_feed(earlier_cars, website))
-
-
-async def load_dealer_rows(state: AppState) -> dict[str, Row[str, str, datetime | None]]:
+async def list_outdated_dealers(state: AppState, base_url: str) -> list[SampleDealer]:
+    """Return the dealers whose feed is absent, old, or linked to another `base_url`."""
+    if not await asyncio.to_thread(state.settings.photo_directory.exists):
+        return DEALERS
     async with state.engine.connect() as connection:
-        rows = await connection.execute(
-            select(DealerRow.slug, DealerRow.website, DealerRow.imported_at)
+        websites = await connection.scalars(
+            select(DealerRow.website).where(
+                DealerRow.imported_at > state.clock() - REFRESH_INTERVAL
+            )
         )
-    return {row.slug: row for row in rows}
+    current_websites = set(map(HttpUrl, websites))
+    return [dealer for dealer in DEALERS if build_website(base_url, dealer) not in current_websites]
 
 
 async def seed_inventory(settings: Settings, base_url: str) -> None:
-    """Import the sample feeds that are absent, old, or linked to another `base_url`."""
-    has_photos = await asyncio.to_thread(settings.photo_directory.exists)
     async with open_app_state(settings, httpx.MockTransport(serve_photo)) as state:
-        rows = await load_dealer_rows(state)
-        for dealer, cars in generate_stock().items():
-            website = build_website(base_url, dealer)
-            row = rows.get(dealer.slug)
-            imported_at = row.imported_at if row else None
-            is_recent = imported_at and state.clock() - imported_at < REFRESH_INTERVAL
-            if has_photos and is_recent and row and row.website == str(website):
-                continue
-            await register_dealer(state, dealer, website)
-            if imported_at is None:
-                await seed_price_history(state, dealer, cars, website)
-            await import_feed(state, dealer.slug, write_feed(cars, website), is_forced=True)
+        dealers = await list_outdated_dealers(state, base_url)
+        if not dealers:
+            return
+        stock = generate_stock()
+        seeds = [
+            seed_dealer(state, dealer, stock[dealer], build_website(base_url, dealer))
+            for dealer in dealers
+        ]
+        for index in range(0, len(seeds), CONCURRENCY):
+            await asyncio.gather(*seeds[index : index + CONCURRENCY])

@@ -10,10 +10,11 @@ down_revision = "0001"
 def upgrade() -> None:
     create_dealers()
     create_listings()
-    create_listing_photos()
+    create_photo_tables()
 
 
 def downgrade() -> None:
+    op.drop_table("photo_urls")
     op.drop_table("listing_photos")
     op.drop_table("listings")
     op.drop_table("dealers")
@@ -82,7 +83,7 @@ def create_listings() -> None:
     )
 
 
-def create_listing_photos() -> None:
+def create_photo_tables() -> None:
     op.create_table(
         "listing_photos",
         sa.Column(
@@ -93,7 +94,11 @@ def create_listing_photos() -> None:
         ),
         sa.Column("is_uploaded", sa.Boolean, primary_key=True),
         sa.Column("position", sa.Integer, primary_key=True),
-        sa.Column("name", sa.Text, index=True),
-        sa.Column("source_url", sa.Text),
+        sa.Column("name", sa.Text, nullable=False, index=True),
     )
-    op.create_index(None, "listing_photos", ["source_url"], postgresql_using="hash")
+    op.create_table(
+        "photo_urls",
+        sa.Column("url", sa.Text, primary_key=True),
+        sa.Column("name", sa.Text),
+        sa.Column("downloaded_at", sa.DateTime(timezone=True), nullable=False),
+    )

@@ -6,11 +6,18 @@ from collections import defaultdict
 from datetime import UTC, datetime, timedelta
 from pathlib import Path
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncEngine
 
 from lotlantern.inventory.dealers import lock_inventory
-from lotlantern.inventory.models import EXPIRY_CUTOFF, DealerRow, ListingRow, PhotoRow, is_any_of
+from lotlantern.inventory.models import (
+    EXPIRY_CUTOFF,
+    DealerRow,
+    ListingRow,
+    PhotoRow,
+    PhotoUrlRow,
+    is_any_of,
+)
 from lotlantern.state import AppState
 
 # An import stores its files before it commits the listings that use them.
@@ -66,6 +73,18 @@ async def delete_unused_photos(engine: AsyncEngine, photo_directory: Path) -> No
         )
 
 
+async def delete_unused_photo_urls(engine: AsyncEngine, now: datetime) -> None:
+    async with engine.begin() as connection:
+        await connection.execute(
+            delete(PhotoUrlRow).where(
+                PhotoUrlRow.downloaded_at < EXPIRY_CUTOFF,
+                ~exists().where(PhotoRow.name == PhotoUrlRow.name),
+            ),
+            {"now": now},
+        )
+
+
 async def expire_listings(state: AppState) -> None:
     await delete_expired_listings(state.engine, state.clock())
+    await delete_unused_photo_urls(state.engine, state.clock())
     await delete_unused_photos(state.engine, state.settings.photo_directory)

@@ -27,6 +27,8 @@ LISTING_LIFETIME = timedelta(days=14)
 EXPIRY_CUTOFF = bindparam("now", type_=DateTime(timezone=True)) - LISTING_LIFETIME
 # 17-character VINs start with model year 1981.
 MIN_MODEL_YEAR = 1981
+# Applies to a listing's feed photos and to its uploads separately.
+MAX_PHOTOS_PER_LISTING = 30
 _Value = TypeVar("_Value")
 _LISTING_NAMESPACE = UUID("6f1d0c52-8f0b-4a4e-9a57-3c1e7d2b9a10")
 
@@ -113,16 +115,19 @@ class ListingRow(Base):
 
 class PhotoRow(Base):
     __tablename__ = "listing_photos"
-    __table_args__ = (
-        Index(None, "name"),
-        Index(None, "source_url", postgresql_using="hash"),
-    )
 
     listing_id: Mapped[UUID] = mapped_column(
         ForeignKey("listings.id", ondelete="CASCADE"), primary_key=True
     )
     is_uploaded: Mapped[bool] = mapped_column(primary_key=True)
     position: Mapped[int] = mapped_column(primary_key=True)
-    # Null if `source_url` returned an unusable file, which is then not downloaded again.
+    name: Mapped[str] = mapped_column(index=True)
+
+
+class PhotoUrlRow(Base):
+    __tablename__ = "photo_urls"
+
+    url: Mapped[str] = mapped_column(primary_key=True)
+    # Null if `url` returned an unusable file.
     name: Mapped[str | None]
-    source_url: Mapped[str | None]
+    downloaded_at: Mapped[datetime]

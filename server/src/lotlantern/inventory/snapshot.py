@@ -9,8 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lotlantern.inventory.feed.cars import Feed, FeedCar
 from lotlantern.inventory.models import DealerRow, ListingRow, build_listing_id, is_any_of
-from lotlantern.inventory.photos.collection import PhotoNames
-from lotlantern.inventory.photos.links import link_feed_photos
+from lotlantern.inventory.photos.galleries import update_feed_galleries
+from lotlantern.inventory.photos.known_urls import PhotoNames
 from lotlantern.inventory.schemas import ListingChanges
 from lotlantern.matching import build_model_key, format_make, format_model
 
@@ -116,12 +116,12 @@ async def apply_snapshot(
     affected_dealer_ids = await delete_listings(connection, delisted_ids | added_ids)
     await clear_prices(connection, retained_ids)
     await upsert_listings(connection, list(changed_rows.values()))
-    relinked_ids = await link_feed_photos(connection, feed.cars, photo_names)
+    gallery_change_ids = await update_feed_galleries(connection, cars, photo_names)
     await update_listing_counts(connection, affected_dealer_ids | {dealer.id})
     await connection.execute(
         update(DealerRow).where(DealerRow.id == dealer.id).values(imported_at=imported_at)
     )
-    changed_count = len((changed_rows.keys() | relinked_ids) - added_ids)
+    changed_count = len((changed_rows.keys() | gallery_change_ids) - added_ids)
     return ListingChanges(
         added_count=len(added_ids),
         changed_count=changed_count,

@@ -14,7 +14,7 @@ from lotlantern.listings.schemas import Listing, PriceCut
 
 _PHOTO_NAMES = (
     select(PhotoRow.name)
-    .where(PhotoRow.listing_id == ListingRow.id, PhotoRow.name.is_not(None))
+    .where(PhotoRow.listing_id == ListingRow.id)
     .order_by(PhotoRow.is_uploaded.desc(), PhotoRow.position)
 )
 _DISTANCE = build_distance(ORIGIN, (ListingRow.lat, ListingRow.lng))

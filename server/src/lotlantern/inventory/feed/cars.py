@@ -9,7 +9,7 @@ from pydantic import HttpUrl, TypeAdapter, ValidationError
 from lotlantern.inventory.feed.columns import Column
 from lotlantern.inventory.feed.numbers import parse_mileage, parse_number, parse_price
 from lotlantern.inventory.feed.table import Record, read_records
-from lotlantern.inventory.models import MIN_MODEL_YEAR, get_max_model_year
+from lotlantern.inventory.models import MAX_PHOTOS_PER_LISTING, MIN_MODEL_YEAR, get_max_model_year
 from lotlantern.inventory.schemas import BadRow
 
 MAX_NAME_LENGTH = 80
@@ -116,7 +116,7 @@ def read_url(record: Record) -> str | None:
 def read_photo_urls(record: Record) -> list[str]:
     # JSON encoders may escape the slashes of a URL.
     text = " ".join(record.list_values(Column.PHOTOS)).replace("\\/", "/")
-    return list(dict.fromkeys(_PHOTO_URL.findall(text)))
+    return list(dict.fromkeys(_PHOTO_URL.findall(text)))[:MAX_PHOTOS_PER_LISTING]
 
 
 def read_car(record: Record) -> FeedCar:

@@ -23,16 +23,13 @@ REQUIRED_COLUMNS = (Column.YEAR, Column.MAKE, Column.MODEL, Column.PRICE, Column
 @dataclass(frozen=True)
 class Record:
     line: int
-    cells: list[str]
-    column_indexes: ColumnIndexes
+    # The non-blank values of each column, in order of precedence.
+    values: dict[Column, list[str]]
     # Why the cells cannot be trusted to line up with the header.
     structure_error: str | None
 
     def list_values(self, column: Column) -> list[str]:
-        """Return the non-blank values of `column` in order of precedence, on one line each."""
-        indexes = self.column_indexes.get(column, ())
-        values = (clean_cell(self.cells[index]) for index in indexes if index < len(self.cells))
-        return [value for value in values if value]
+        return self.values.get(column, [])
 
     def get_value(self, column: Column) -> str:
         return next(iter(self.list_values(column)), "")
@@ -44,6 +41,13 @@ def clean_cell(cell: str) -> str:
         text = "".join(filter(str.isprintable, text)).strip()
     # Spreadsheets force a cell to be text with 'value or ="value".
     return text[2:-1] if text.startswith('="') and text.endswith('"') else text.removeprefix("'")
+
+
+def select_values(cells: list[str], column_indexes: ColumnIndexes) -> dict[Column, list[str]]:
+    return {
+        column: [value for i in indexes if i < len(cells) and (value := clean_cell(cells[i]))]
+        for column, indexes in column_indexes.items()
+    }
 
 
 def decode_feed(data: bytes) -> str:
@@ -119,7 +123,11 @@ def read_records(data: bytes) -> list[Record]:
     rows = [row for row in split_rows(lines, delimiter, header_line) if row[1] != headers]
     usual_width = Counter(len(cells) for _, cells in rows).most_common(1)[0][0] if rows else 0
     return [
-        Record(line, cells, column_indexes, check_width(cells, len(headers), usual_width))
+        Record(
+            line,
+            select_values(cells, column_indexes),
+            check_width(cells, len(headers), usual_width),
+        )
         for line, cells in rows
     ]
 

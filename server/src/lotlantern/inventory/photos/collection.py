@@ -7,18 +7,17 @@ from dataclasses import dataclass, field
 from itertools import chain, zip_longest
 
 import httpx
-from sqlalchemy import select
 
 from lotlantern.inventory.errors import InvalidPhotoError
 from lotlantern.inventory.feed.cars import FeedCar
-from lotlantern.inventory.models import PhotoRow, is_any_of
 from lotlantern.inventory.photos.download import (
     DownloadError,
     check_photo_url,
     create_photo_client,
     download_photo,
 )
-from lotlantern.inventory.photos.storage import MAX_PHOTOS_PER_LISTING, is_photo_stored, store_photo
+from lotlantern.inventory.photos.known_urls import PhotoNames, load_known_names, save_known_name
+from lotlantern.inventory.photos.storage import store_photo
 from lotlantern.inventory.schemas import PhotoSummary
 from lotlantern.state import AppState
 
@@ -28,8 +27,6 @@ COLLECTION_TIMEOUT_SECONDS = 900
 
 # Receives the number of finished downloads and their total.
 ProgressCallback = Callable[[int, int], None]
-# The stored name of each URL; None if the URL returned an unusable file.
-PhotoNames = dict[str, str | None]
 
 
 @dataclass
@@ -51,7 +48,7 @@ def list_permitted_urls(
     cars: list[FeedCar], photo_hosts: list[str], collection: PhotoCollection
 ) -> list[str]:
     """Return the URLs on registered hosts, every car's first photo before any car's second."""
-    columns = zip_longest(*(car.photo_urls[:MAX_PHOTOS_PER_LISTING] for car in cars))
+    columns = zip_longest(*(car.photo_urls for car in cars))
     permitted_urls = []
     for url in dict.fromkeys(filter(None, chain.from_iterable(columns))):
         try:
@@ -60,22 +57,6 @@ def list_permitted_urls(
         except DownloadError as error:
             collection.failure_counts[str(error)] += 1
     return permitted_urls
-
-
-async def load_known_names(state: AppState, urls: list[str]) -> PhotoNames:
-    async with state.engine.connect() as connection:
-        result = await connection.execute(
-            select(PhotoRow.source_url, PhotoRow.name)
-            .where(is_any_of(PhotoRow.source_url, urls))
-            .distinct()
-        )
-    return await asyncio.to_thread(
-        lambda: {
-            row.source_url: row.name
-            for row in result
-            if row.name is None or is_photo_stored(state.settings.photo_directory, row.name)
-        }
-    )
 
 
 async def add_photo(
@@ -98,6 +79,8 @@ async def add_photo(
     else:
         collection.names[url] = name
         collection.downloaded_count += 1
+    if url in collection.names:
+        await save_known_name(state, url, collection.names[url])
 
 
 async def download_photos(

@@ -10,6 +10,8 @@ from lotlantern.inventory.photos.storage import MAX_PHOTO_BYTES
 
 DOWNLOAD_TIMEOUT_SECONDS = 20
 MAX_REDIRECT_COUNT = 3
+# A URL is a key of a btree index, whose entries hold about 2,700 bytes.
+MAX_URL_BYTES = 2_000
 
 
 class DownloadError(Exception):
@@ -25,6 +27,8 @@ def create_photo_client(transport: httpx.AsyncBaseTransport | None) -> httpx.Asy
 
 
 def check_photo_url(url: str, photo_hosts: Collection[str]) -> None:
+    if len(url.encode()) > MAX_URL_BYTES:
+        raise DownloadError(f"URL longer than {MAX_URL_BYTES:,} bytes")
     try:
         parsed = httpx.URL(url)
         host = parsed.host

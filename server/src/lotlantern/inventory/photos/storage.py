@@ -2,6 +2,7 @@
 
 import hashlib
 import io
+import os
 import secrets
 from pathlib import Path
 from typing import Literal
@@ -15,7 +16,6 @@ PhotoSize = Literal["gallery", "card"]
 PHOTO_URL_PREFIX = "/photos"
 MAX_PHOTO_BYTES = 15_000_000
 MAX_PHOTO_PIXELS = 50_000_000
-MAX_PHOTOS_PER_LISTING = 30
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "AVIF")
 LONGEST_SIDES: dict[PhotoSize, int] = {"gallery": 1600, "card": 900}
 JPEG_QUALITY = 82
@@ -29,10 +29,14 @@ def build_photo_url(name: str, size: PhotoSize) -> str:
     return f"{PHOTO_URL_PREFIX}/{build_relative_path(name, size)}"
 
 
-def is_photo_stored(photo_directory: Path, name: str) -> bool:
-    return all(
-        (photo_directory / build_relative_path(name, size)).exists() for size in LONGEST_SIDES
-    )
+def touch_photo(photo_directory: Path, name: str) -> bool:
+    """Restart the grace period of the photo's files. Return False if they must be stored anew."""
+    try:
+        for size in LONGEST_SIDES:
+            os.utime(photo_directory / build_relative_path(name, size))
+    except OSError:
+        return False
+    return True
 
 
 def decode_photo(data: bytes) -> Image.Image:

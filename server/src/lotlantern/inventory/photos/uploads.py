@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lotlantern.inventory.dealers import lock_inventory
 from lotlantern.inventory.errors import InvalidPhotoError, UnknownListingError
-from lotlantern.inventory.models import ListingRow, build_listing_id
-from lotlantern.inventory.photos.links import PhotoLinks, load_links, replace_links
-from lotlantern.inventory.photos.storage import MAX_PHOTO_BYTES, MAX_PHOTOS_PER_LISTING, store_photo
+from lotlantern.inventory.models import MAX_PHOTOS_PER_LISTING, ListingRow, build_listing_id
+from lotlantern.inventory.photos.galleries import load_galleries, replace_galleries
+from lotlantern.inventory.photos.storage import MAX_PHOTO_BYTES, store_photo
 from lotlantern.inventory.schemas import UploadSummary
 from lotlantern.state import AppState
 
@@ -39,20 +39,20 @@ async def store_upload(state: AppState, file: UploadFile) -> str:
 async def add_uploads(state: AppState, vin: str, files: list[UploadFile]) -> UploadSummary:
     """Append all of `files` to the listing's uploads, or none. A repeated photo is kept once."""
     check_photo_count(len(files))
-    new_links: PhotoLinks = [(None, await store_upload(state, file)) for file in files]
+    new_names = [await store_upload(state, file) for file in files]
     async with state.engine.begin() as connection:
         await lock_inventory(connection)
         listing_id = await get_listing_id(connection, vin)
-        current_links = await load_links(connection, [listing_id], is_uploaded=True)
-        links = list(dict.fromkeys(current_links[listing_id] + new_links))
-        check_photo_count(len(links))
-        await replace_links(connection, {listing_id: links}, is_uploaded=True)
-    return UploadSummary(listing_id=str(listing_id), uploaded_photo_count=len(links))
+        galleries = await load_galleries(connection, [listing_id], is_uploaded=True)
+        names = list(dict.fromkeys(galleries[listing_id] + new_names))
+        check_photo_count(len(names))
+        await replace_galleries(connection, {listing_id: names}, is_uploaded=True)
+    return UploadSummary(listing_id=str(listing_id), uploaded_photo_count=len(names))
 
 
 async def remove_uploads(state: AppState, vin: str) -> UploadSummary:
     async with state.engine.begin() as connection:
         await lock_inventory(connection)
         listing_id = await get_listing_id(connection, vin)
-        await replace_links(connection, {listing_id: []}, is_uploaded=True)
+        await replace_galleries(connection, {listing_id: []}, is_uploaded=True)
     return UploadSummary(listing_id=str(listing_id), uploaded_photo_count=0)
