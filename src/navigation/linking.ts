@@ -22,7 +22,13 @@ const PARAMETER_SCHEMAS: Partial<Record<string, z.ZodType<object>>> = {
   ]),
   Checklist: vehicleQuerySchema,
   Picker: vehicleQuerySchema.pick({ year: true, make: true, model: true }).partial(),
-  Listings: vehicleQuerySchema.pick({ year: true, make: true, model: true, series: true }),
+  Listings: vehicleQuerySchema.pick({
+    year: true,
+    make: true,
+    model: true,
+    series: true,
+    powertrain: true,
+  }),
   ListingDetail: z.object({ id: z.string().regex(/^[\w-]{1,64}$/) }),
 };
 

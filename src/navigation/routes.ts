@@ -40,7 +40,7 @@ export type RootStackParamList = {
   Picker: { year?: number; make?: string; model?: string } | undefined;
   Report: ReportSubject & ReportFocus;
   Checklist: VehicleQuery;
-  Listings: Pick<VehicleQuery, 'year' | 'make' | 'model' | 'series'>;
+  Listings: Pick<VehicleQuery, 'year' | 'make' | 'model' | 'series' | 'powertrain'>;
   ListingDetail: { id: string };
 };
 

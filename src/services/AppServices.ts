@@ -2,6 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { Clipboard } from './device/clipboard';
 import type { Haptics } from './device/haptics';
 import type { ExternalLinks } from './device/links';
+import type { LocationProvider } from './device/location';
 import type { NetworkMonitor } from './device/network';
 import type { Sharing } from './device/sharing';
 
@@ -11,6 +12,7 @@ export interface AppServices {
   clipboard: Clipboard;
   haptics: Haptics;
   links: ExternalLinks;
+  locationProvider: LocationProvider;
   network: NetworkMonitor;
   sharing: Sharing;
 }

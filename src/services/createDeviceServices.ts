@@ -4,6 +4,7 @@ import { getApiUrl } from './device/apiUrl';
 import { deviceClipboard } from './device/clipboard';
 import { deviceHaptics } from './device/haptics';
 import { deviceLinks } from './device/links';
+import { deviceLocationProvider } from './device/location';
 import { deviceNetworkMonitor } from './device/network';
 import { deviceSharing } from './device/sharing';
 
@@ -13,6 +14,7 @@ export function createDeviceServices(): AppServices {
     clipboard: deviceClipboard,
     haptics: deviceHaptics,
     links: deviceLinks,
+    locationProvider: deviceLocationProvider,
     network: deviceNetworkMonitor,
     sharing: deviceSharing,
   };

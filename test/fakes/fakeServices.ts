@@ -1,4 +1,5 @@
 import { createFakeApi } from './fakeApi';
+import { createFakeLocationProvider } from './fakeLocationProvider';
 import { createFakeNetwork } from './fakeNetwork';
 
 /** `AppServices`, plus `api`, which controls `apiClient`. */
@@ -10,6 +11,7 @@ export function createFakeServices(overrides = {}) {
     clipboard: { readText: jest.fn(async () => ''), writeText: jest.fn(async () => {}) },
     haptics: { play: jest.fn() },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
+    locationProvider: createFakeLocationProvider(),
     network: createFakeNetwork(),
     sharing: { shareText: jest.fn(async () => 'shared') },
     ...overrides,

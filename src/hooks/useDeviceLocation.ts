@@ -1,0 +1,82 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import type { LocationProvider } from '../services/device/location';
+import {
+  buildDeviceLocation,
+  hasMoved,
+  type SearchLocation,
+} from '../services/listings/searchLocation';
+import { settingsStore, updateSettings, useSettings } from '../store/settingsStore';
+import { useServices } from './useServices';
+
+const PERMISSION_QUERY_KEY = ['locationPermission'];
+const POSITION_QUERY_KEY = ['devicePosition'];
+const POSITION_STALE_TIME_MS = 5 * 60 * 1000;
+
+interface DeviceLocation {
+  isDenied: boolean;
+  isPending: boolean;
+  /** The device gave no position: its location service is off, or it timed out. */
+  isUnavailable: boolean;
+  request(): void;
+}
+
+/** Asks for the device's position and stores it as the search location. */
+export function useDeviceLocation(onStored?: () => void): DeviceLocation {
+  const { locationProvider } = useServices();
+  const queryClient = useQueryClient();
+  // A query, so that it is read again when the shopper returns from the system settings.
+  const { data: permission } = useQuery({
+    queryKey: PERMISSION_QUERY_KEY,
+    queryFn: () => locationProvider.getPermission(),
+  });
+  const { isPending, isError, mutate } = useMutation({
+    networkMode: 'always',
+    async mutationFn() {
+      const answer = await locationProvider.requestPermission();
+      queryClient.setQueryData(PERMISSION_QUERY_KEY, answer);
+      if (answer !== 'granted') return;
+      const location = buildDeviceLocation(await locationProvider.getCoordinates());
+      queryClient.setQueryData(POSITION_QUERY_KEY, location);
+      if (await updateSettings({ location })) onStored?.();
+    },
+  });
+
+  return {
+    isDenied: permission === 'denied',
+    isPending,
+    isUnavailable: isError,
+    request: () => mutate(),
+  };
+}
+
+/** Resolves with null if the permission was withdrawn. A one-time permission is requested again. */
+async function readDeviceLocation(provider: LocationProvider): Promise<SearchLocation | null> {
+  let permission = await provider.getPermission();
+  if (permission === 'undetermined') permission = await provider.requestPermission();
+  return permission === 'granted' ? buildDeviceLocation(await provider.getCoordinates()) : null;
+}
+
+async function syncDeviceLocation(provider: LocationProvider): Promise<SearchLocation | null> {
+  const location = await readDeviceLocation(provider);
+  await settingsStore.update((settings) => {
+    // A ZIP code may have been chosen while the position was being read.
+    if (settings.location?.postal !== null) return settings;
+    return location && !hasMoved(settings.location, location)
+      ? settings
+      : { ...settings, location };
+  });
+  return location;
+}
+
+/** Moves a stored device location along with the phone. Without a position, the last one stays. */
+export function useDeviceLocationSync(isEnabled: boolean): void {
+  const { locationProvider } = useServices();
+  const isDeviceChosen = useSettings(({ location }) => location?.postal === null);
+  useQuery({
+    queryKey: POSITION_QUERY_KEY,
+    queryFn: () => syncDeviceLocation(locationProvider),
+    enabled: isEnabled && isDeviceChosen,
+    staleTime: POSITION_STALE_TIME_MS,
+    notifyOnChangeProps: [],
+  });
+}
