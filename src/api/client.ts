@@ -10,14 +10,15 @@ const FAILURES_BY_STATUS: Record<number, FailureKind> = {
   504: 'timeout',
 };
 
+function isJsonObject(body: unknown): body is object {
+  return typeof body === 'object' && body !== null;
+}
+
 function getFailureKind({ response, code }: AxiosError): FailureKind {
   if (!response) return code === 'ETIMEDOUT' ? 'timeout' : 'unreachable';
-  // A 404 from a proxy or a Wi-Fi portal says nothing about the vehicle.
-  const isApiBody = typeof response.data === 'object' && response.data !== null;
-  return (
-    (isApiBody && 'section' in (response.data as object) && FAILURES_BY_STATUS[response.status]) ||
-    'failed'
-  );
+  // A 404 from a proxy says nothing about the vehicle.
+  if (!isJsonObject(response.data) || !('section' in response.data)) return 'failed';
+  return FAILURES_BY_STATUS[response.status] ?? 'failed';
 }
 
 /** Creates the client. Its requests resolve with a JSON body, or reject with an `ApiError`. */
@@ -34,7 +35,7 @@ export function createApiClient(
   client.interceptors.response.use(
     (response) => {
       // A Wi-Fi portal answers any address with status 200 and an HTML page.
-      if (typeof response.data !== 'object') throw new ApiError('unreachable');
+      if (!isJsonObject(response.data)) throw new ApiError('unreachable');
       return response;
     },
     (error: AxiosError) => {

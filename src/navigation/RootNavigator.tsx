@@ -1,6 +1,7 @@
 import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import { ChecklistScreen } from '../screens/checklist/ChecklistScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './routes';
@@ -18,6 +19,7 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="Checklist" component={ChecklistScreen} />
     </Stack.Navigator>
   );
 }

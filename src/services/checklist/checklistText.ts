@@ -1,0 +1,28 @@
+import { t } from '../../i18n';
+import { buildReportLink, joinLines } from '../share/shareLinks';
+import type { VehicleQuery } from '../vehicle/vehicleQuery';
+import { formatVehicleTitle } from '../vehicle/vehicleText';
+import { CHECKLIST_GROUPS, type ChecklistItem, hasDoNotDriveItem } from './checklistItems';
+
+export function buildChecklistText(
+  query: VehicleQuery,
+  { items, gapMessages }: { items: ChecklistItem[]; gapMessages: string[] },
+  checkedItemIds: string[],
+): string {
+  const groupLines = CHECKLIST_GROUPS.flatMap((group) => {
+    const itemLines = items
+      .filter((item) => item.group === group)
+      .map((item) => {
+        const box = checkedItemIds.includes(item.id) ? '☑' : '☐';
+        return item.urgency ? `${box} ${item.title} (${item.detail})` : `${box} ${item.title}`;
+      });
+    return itemLines.length > 0 ? ['', t(`checklist.groups.${group}`), ...itemLines] : [];
+  });
+  return joinLines([
+    t('checklist.shareTitle', { vehicle: formatVehicleTitle(query) }),
+    hasDoNotDriveItem(items) && t('checklist.doNotDriveWarning'),
+    gapMessages.length > 0 && [`${t('checklist.incomplete')}.`, ...gapMessages].join(' '),
+    ...groupLines,
+    buildReportLink(query),
+  ]);
+}
