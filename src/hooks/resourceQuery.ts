@@ -14,21 +14,42 @@ export function isExpired(fetchedAt: string): boolean {
   return Date.now() - Date.parse(fetchedAt) > FRESH_DURATION_MS;
 }
 
-function isFresh<Data extends object>(resource: Resource<Data>, data: Data): boolean {
-  const fetchedAt = getFetchedAt(data);
-  return fetchedAt !== null && !isExpired(fetchedAt) && (resource.isComplete?.(data) ?? true);
+export function isComplete<Data extends object>(resource: Resource<Data>, data: Data): boolean {
+  return resource.isComplete?.(data) ?? true;
 }
 
-/** Requests `resource` from the server and keeps a copy on the device. Offline, it rejects at once. */
+function isFresh<Data extends object>(resource: Resource<Data>, data: Data): boolean {
+  const fetchedAt = getFetchedAt(data);
+  return fetchedAt !== null && !isExpired(fetchedAt) && isComplete(resource, data);
+}
+
+/** A storage error counts as a miss, so that the server can still answer. */
+export async function readDeviceCopy<Data extends object>(
+  { responseCache }: Services,
+  resource: Resource<Data>,
+): Promise<Data | null> {
+  if (!resource.isPersisted) return null;
+  const record = await responseCache.read<Data>(resource.url).catch(console.warn);
+  return record?.payload ?? null;
+}
+
+/**
+ * Requests `resource` from the server and keeps a copy on the device. Offline, it rejects at once.
+ * A response with failed parts gives way to a complete copy on the device.
+ */
 export async function downloadResource<Data extends object>(
-  { apiClient, responseCache }: Services,
+  services: Services,
   resource: Resource<Data>,
 ): Promise<Data> {
   if (!onlineManager.isOnline()) throw new ApiError('offline');
-  const payload = await fetchResource(apiClient, resource);
+  const payload = await fetchResource(services.apiClient, resource);
+  if (!isComplete(resource, payload)) {
+    const copy = await readDeviceCopy(services, resource);
+    if (copy && isComplete(resource, copy)) return copy;
+  }
   if (resource.isPersisted) {
     const fetchedAt = getFetchedAt(payload) ?? new Date().toISOString();
-    responseCache.write({ key: resource.url, payload, fetchedAt }).catch(console.warn);
+    services.responseCache.write({ key: resource.url, payload, fetchedAt }).catch(console.warn);
   }
   return payload;
 }
@@ -39,10 +60,10 @@ async function loadResource<Data extends object>(
   queryClient: QueryClient,
   resource: Resource<Data>,
 ): Promise<Data> {
-  if (resource.isPersisted && queryClient.getQueryData([resource.url]) === undefined) {
-    const record = await services.responseCache.read<Data>(resource.url).catch(console.warn);
-    if (record && isFresh(resource, record.payload)) return record.payload;
-    if (record) queryClient.setQueryData([resource.url], record.payload);
+  if (queryClient.getQueryData([resource.url]) === undefined) {
+    const copy = await readDeviceCopy(services, resource);
+    if (copy && isFresh(resource, copy)) return copy;
+    if (copy) queryClient.setQueryData([resource.url], copy);
   }
   return downloadResource(services, resource);
 }
@@ -56,4 +77,17 @@ export function buildResourceQuery<Data extends object>(
     queryFn: ({ client }) => loadResource(services, client, resource),
     staleTime: ({ state }) => (state.data && isFresh(resource, state.data) ? Infinity : 0),
   };
+}
+
+/** Asks the server even if the device's copy is fresh. Screens show that copy meanwhile. */
+export async function refreshResource<Data extends object>(
+  services: Services,
+  queryClient: QueryClient,
+  resource: Resource<Data>,
+): Promise<Data> {
+  const query = buildResourceQuery(services, resource);
+  const copy = await readDeviceCopy(services, resource);
+  // A query without data would answer with a fresh copy, so that load has to finish first.
+  if (copy && isFresh(resource, copy)) await queryClient.ensureQueryData(query);
+  return queryClient.fetchQuery({ ...query, staleTime: 0 });
 }
