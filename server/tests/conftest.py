@@ -12,6 +12,7 @@ from lotlantern.settings import Settings
 from lotlantern.sources.nhtsa_flat_files import RecallName
 from lotlantern.state import open_app_state
 from lotlantern.tables import metadata
+from tests.civic import CIVIC_RECALL_NAMES, register_civic
 from tests.fake_clock import FakeClock
 from tests.fake_sources import FakeSources
 from tooling.databases import create_temporary_database
@@ -101,3 +102,10 @@ def index_recall_names(state):
         await replace_recall_names(state, {RecallName(*name) for name in names}, allow_shrink=True)
 
     return index
+
+
+@pytest.fixture
+async def civic(upstream, index_recall_names):
+    """Every source knows the Honda Civic of tests/civic.py, and nothing else."""
+    register_civic(upstream)
+    await index_recall_names(*CIVIC_RECALL_NAMES)

@@ -29,6 +29,7 @@ from lotlantern.scheduler import JOBS, run_scheduler
 from lotlantern.settings import Settings
 from lotlantern.state import AppState, open_app_state
 from lotlantern.vin.router import router as vin_router
+from lotlantern.years.router import router as years_router
 
 # Upload routes raise this limit with their own `max_body_size`.
 MAX_BODY_BYTES = 16_384
@@ -68,6 +69,7 @@ def create_app(
     app.include_router(complaints_router)
     app.include_router(ratings_router)
     app.include_router(fuel_router)
+    app.include_router(years_router)
     app.include_router(catalog_router)
     app.include_router(postal_router)
     app.include_router(listings_router)

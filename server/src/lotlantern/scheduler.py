@@ -10,8 +10,8 @@ from apscheduler.schedulers.asyncio import AsyncIOScheduler
 
 from lotlantern.cache.maintenance import purge_entries, refresh_entries
 from lotlantern.cache.resources import SOURCE_RESOURCES
-from lotlantern.inventory.expiry import expire_listings
 from lotlantern.complaints.lists import COMPLAINT_LIST
+from lotlantern.inventory.expiry import expire_listings
 from lotlantern.jobs import Job, run_job_if_due
 from lotlantern.recalls.name_index_sync import sync_recall_names
 from lotlantern.sources.client import use_background_priority

@@ -6,7 +6,7 @@ from contextlib import asynccontextmanager
 from datetime import datetime
 from typing import Protocol, TypeVar
 
-from lotlantern.errors import UpstreamTimeoutError
+from lotlantern.errors import UpstreamError, UpstreamTimeoutError
 from lotlantern.state import AppState
 
 
@@ -16,17 +16,33 @@ class Dated(Protocol):
 
 
 ResultT = TypeVar("ResultT", bound=Dated)
+ValueT = TypeVar("ValueT")
+
+
+def compute_deadline(state: AppState, share: float = 1) -> float:
+    """Return the event loop's time at which `share` of the section timeout has passed."""
+    return asyncio.get_running_loop().time() + state.settings.section_timeout_seconds * share
 
 
 @asynccontextmanager
-async def enforce_deadline(state: AppState, share: float = 1) -> AsyncIterator[None]:
-    """Raise UpstreamTimeoutError after `share` of the section timeout. Fetches keep running."""
-    timeout_seconds = state.settings.section_timeout_seconds * share
+async def enforce_deadline(state: AppState, deadline: float | None = None) -> AsyncIterator[None]:
+    """Raise UpstreamTimeoutError at `deadline`, by default a section's. Fetches keep running."""
     try:
-        async with asyncio.timeout(timeout_seconds):
+        async with asyncio.timeout_at(compute_deadline(state) if deadline is None else deadline):
             yield
     except TimeoutError as error:
-        raise UpstreamTimeoutError(f"Section exceeded {timeout_seconds:g} s") from error
+        raise UpstreamTimeoutError("The section's deadline passed") from error
+
+
+async def capture_failure(
+    state: AppState, deadline: float, lookup: Awaitable[ValueT]
+) -> ValueT | UpstreamError:
+    """Await a part of a section that may fail, or miss `deadline`, without failing the rest."""
+    try:
+        async with enforce_deadline(state, deadline):
+            return await lookup
+    except UpstreamError as error:
+        return error
 
 
 async def memoize_section(

@@ -7,7 +7,7 @@ _ACRONYM_TEXT = """
     AAA ABS AC ACC ADAS AEB AWD BCM BMW CEL CV CVT DCT DMV DOT DRL DSG DTC ECM ECU EGR EPA EPS ESC
     ESP EV EVAP FCA FMVSS FOIA FWD GDI GM GMC GPS GVWR HID HVAC II III LCD LLC MPG MPH NHTSA
     OBD OCS ODI OEM PCM PCV PSI PTU RPM RWD SRS SUV TCM TCS TIPM TPMS TSB USA USB VDC VIN VSA VSC VW
-    XXX
+    TL XXX
 """
 _PROPER_NOUN_TEXT = """
     I January February April June July August September October November December Monday Tuesday
@@ -20,7 +20,8 @@ _SPELLINGS = {word.upper(): word for word in (_ACRONYM_TEXT + _PROPER_NOUN_TEXT)
 _COMMON_WORDS = frozenset(
     {"AIR", "AND", "CAB", "CAR", "IN", "IS", "NEW", "SPARK", "SPORT", "TRUCK", "VAN", "WAGON"}
 )
-_WORD = re.compile(r"[A-Z0-9]+(?:[-/][A-Z](?![A-Z]))?")
+# The first two alternatives keep "F-150", "CR-V" and "A/C" whole.
+_WORD = re.compile(r"[A-Z]{1,2}-(?:[0-9]+|[A-Z]\b)|A/C\b|[A-Z0-9]+")
 _SENTENCE_START = re.compile(r"(?:^(?:TL\* ?)?|[.!?] )[\"'(*]*[a-z]")
 _MIN_UPPERCASE_SHARE = 0.8
 

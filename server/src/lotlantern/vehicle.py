@@ -17,8 +17,10 @@ DriveType = Literal["fwd", "rwd", "2wd", "awd", "4wd"]
 
 _NO_CONTROL_CHARACTERS = r"^[^\x00-\x1f\x7f]*$"
 
-# 17-character VINs start with model year 1981.
-ModelYear = Annotated[int, Field(ge=1981, le=2100)]
+# 17-character VINs start with this model year.
+FIRST_MODEL_YEAR = 1981
+
+ModelYear = Annotated[int, Field(ge=FIRST_MODEL_YEAR, le=2100)]
 Name = Annotated[
     str,
     StringConstraints(
@@ -48,6 +50,17 @@ class Vehicle(ApiModel):
     drive_type: DriveType | None = None
     displacement_liters: Displacement | None = None
     cylinder_count: CylinderCount | None = None
+
+
+def build_vehicle_of_year(vehicle: Vehicle, year: int) -> Vehicle:
+    """Return the model in `year`, with only the hints that hold from one year to another."""
+    return Vehicle.model_construct(
+        year=year,
+        make=vehicle.make,
+        model=vehicle.model,
+        series=vehicle.series,
+        powertrain=vehicle.powertrain,
+    )
 
 
 VehicleParameters = Annotated[Vehicle, Query()]

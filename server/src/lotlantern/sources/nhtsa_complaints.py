@@ -19,7 +19,7 @@ _DATE_FORMAT = "%m/%d/%Y"
 # A comma followed by a space is part of a name: "SERVICE BRAKES, HYDRAULIC".
 _COMPONENT_SEPARATOR = re.compile(r",(?! )")
 _VIN_LENGTH = 17
-_VIN = re.compile(r"(?=[0-9]{0,12}[a-z])[a-z0-9]{13}[0-9]{4,}", re.IGNORECASE | re.ASCII)
+_VIN = re.compile(r"(?=[0-9]{0,12}[a-z])[a-z0-9]{13}[0-9]{4}(?![0-9])", re.IGNORECASE | re.ASCII)
 
 _PersonCount = Annotated[int, Field(ge=0, le=9999)]
 

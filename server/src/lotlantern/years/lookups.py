@@ -1,0 +1,56 @@
+"""Looks up one model year's complaints and recalls. Each part fails on its own."""
+
+import asyncio
+from dataclasses import dataclass
+
+from lotlantern.catalog.service import is_model_listed
+from lotlantern.complaints.summary import ComplaintSummary, check_may_be_incomplete, get_summary
+from lotlantern.errors import UpstreamError
+from lotlantern.recalls.schemas import RecallsResponse
+from lotlantern.recalls.service import get_recalls
+from lotlantern.sections import capture_failure
+from lotlantern.state import AppState
+from lotlantern.vehicle import Vehicle
+
+Section = ComplaintSummary | RecallsResponse
+
+
+@dataclass(frozen=True)
+class YearLookup:
+    year: int
+    complaints: ComplaintSummary | UpstreamError
+    recalls: RecallsResponse | UpstreamError
+    is_model_known: bool | UpstreamError
+    may_be_incomplete: bool | UpstreamError
+
+    def list_sections(self) -> list[Section]:
+        parts = (self.complaints, self.recalls)
+        return [part for part in parts if not isinstance(part, UpstreamError)]
+
+    def list_errors(self) -> list[UpstreamError]:
+        parts = (self.complaints, self.recalls, self.is_model_known, self.may_be_incomplete)
+        return [part for part in parts if isinstance(part, UpstreamError)]
+
+
+async def look_up_year(
+    state: AppState, vehicle: Vehicle, selected_year: int, deadline: float
+) -> YearLookup:
+    recalls, complaints = await asyncio.gather(
+        capture_failure(state, deadline, get_recalls(state, vehicle)),
+        capture_failure(state, deadline, get_summary(state, vehicle)),
+    )
+    is_model_known: bool | UpstreamError = True
+    if _is_unmatched(recalls) and _is_unmatched(complaints):
+        is_model_known = await capture_failure(state, deadline, is_model_listed(state, vehicle))
+    may_be_incomplete: bool | UpstreamError = False
+    if not isinstance(complaints, UpstreamError):
+        # Comparing towards the selected year first rarely needs a year outside the chart.
+        first_step = 1 if vehicle.year < selected_year else -1
+        may_be_incomplete = await capture_failure(
+            state, deadline, check_may_be_incomplete(state, vehicle, first_step)
+        )
+    return YearLookup(vehicle.year, complaints, recalls, is_model_known, may_be_incomplete)
+
+
+def _is_unmatched(section: Section | UpstreamError) -> bool:
+    return not isinstance(section, UpstreamError) and not section.is_model_matched

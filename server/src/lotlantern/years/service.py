@@ -1,0 +1,101 @@
+import asyncio
+from dataclasses import dataclass
+from datetime import datetime
+from functools import partial
+
+from lotlantern.complaints.counts import EARLY_WINDOW_YEARS, ComplaintCounts
+from lotlantern.complaints.summary import ComplaintSummary
+from lotlantern.errors import UpstreamError
+from lotlantern.recalls.schemas import RecallsResponse
+from lotlantern.sections import compute_deadline, memoize_section
+from lotlantern.sources.client import use_background_priority
+from lotlantern.state import AppState
+from lotlantern.vehicle import FIRST_MODEL_YEAR, Vehicle, build_vehicle_of_year
+from lotlantern.years.lookups import Section, YearLookup, look_up_year
+from lotlantern.years.schemas import CountStatus, YearsResponse, YearStat
+
+EARLIER_YEAR_COUNT = 7
+LATER_YEAR_COUNT = 2
+
+
+@dataclass(frozen=True)
+class _Comparison:
+    response: YearsResponse
+    has_failure: bool
+
+    @property
+    def fetched_at(self) -> datetime:
+        return self.response.fetched_at
+
+
+async def get_years(state: AppState, vehicle: Vehicle) -> YearsResponse:
+    comparison = await memoize_section(
+        state,
+        ("years", vehicle),
+        partial(_compare_years, state, vehicle),
+        is_complete=lambda result: not result.has_failure,
+    )
+    return comparison.response
+
+
+async def _compare_years(state: AppState, vehicle: Vehicle) -> _Comparison:
+    now = state.clock()
+    first_year = max(vehicle.year - EARLIER_YEAR_COUNT, FIRST_MODEL_YEAR)
+    last_year = min(vehicle.year + LATER_YEAR_COUNT, now.year + 1)
+    deadline = compute_deadline(state)
+    lookups = await asyncio.gather(
+        *(_look_up(state, vehicle, year, deadline) for year in range(first_year, last_year + 1))
+    )
+    sections = [section for lookup in lookups for section in lookup.list_sections()]
+    errors = [error for lookup in lookups for error in lookup.list_errors()]
+    if errors and not sections:
+        raise errors[0]
+    response = YearsResponse(
+        fetched_at=min((section.fetched_at for section in sections), default=now),
+        is_model_matched=any(section.is_model_matched for section in sections),
+        searched_names=sorted({name for section in sections for name in section.searched_names}),
+        years=[_build_year_stat(lookup, now.year) for lookup in lookups],
+    )
+    return _Comparison(response, has_failure=bool(errors))
+
+
+async def _look_up(state: AppState, vehicle: Vehicle, year: int, deadline: float) -> YearLookup:
+    # The selected year keeps its hints and its priority: /recalls and /complaints share its work.
+    if year == vehicle.year:
+        return await look_up_year(state, vehicle, year, deadline)
+    with use_background_priority():
+        other_vehicle = build_vehicle_of_year(vehicle, year)
+        return await look_up_year(state, other_vehicle, vehicle.year, deadline)
+
+
+def _build_year_stat(lookup: YearLookup, current_year: int) -> YearStat:
+    complaints, recalls = lookup.complaints, lookup.recalls
+    complaint_status = _get_status(complaints, lookup.is_model_known)
+    recall_status = _get_status(recalls, lookup.is_model_known)
+    counts = complaints.counts if isinstance(complaints, ComplaintSummary) else ComplaintCounts()
+    recall_count = len(recalls.recalls) if isinstance(recalls, RecallsResponse) else 0
+    return YearStat(
+        year=lookup.year,
+        complaint_count=_hide_unknown_count(counts.total, complaint_status),
+        complaint_status=complaint_status,
+        recall_count=_hide_unknown_count(recall_count, recall_status),
+        recall_status=recall_status,
+        early_complaint_count=_hide_unknown_count(counts.early, complaint_status),
+        is_early_window_open=current_year <= lookup.year + EARLY_WINDOW_YEARS,
+        top_component=counts.find_top_component(),
+        may_be_incomplete=lookup.may_be_incomplete is True,
+    )
+
+
+def _get_status(
+    section: Section | UpstreamError, is_model_known: bool | UpstreamError
+) -> CountStatus:
+    if isinstance(section, UpstreamError) or isinstance(is_model_known, UpstreamError):
+        return "failed"
+    if section.is_model_matched:
+        return "ok"
+    return "unmatched" if is_model_known else "no_data"
+
+
+def _hide_unknown_count(count: int, status: CountStatus) -> int | None:
+    return count if status in ("ok", "no_data") else None
