@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
-import { App } from '../src/App';
 import { createDeviceServices } from '../src/services/createDeviceServices';
+import { DevApp } from './DevApp';
 
 const services = createDeviceServices();
 
-registerRootComponent(() => <App services={services} />);
+registerRootComponent(() => <DevApp services={services} />);

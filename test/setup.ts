@@ -19,6 +19,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
   jest.requireActual('./mocks/flashListLayout'),
 );
 
+// Reduced motion turns off screen transitions, which would otherwise end after their test.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  useReducedMotion: () => true,
+}));
 // @react-navigation/stack reads React Native's deprecated InteractionManager on import.
 jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
   __esModule: true,

@@ -10,7 +10,11 @@ function findSmallTargets(page) {
   return page.locator(selector).evaluateAll(
     (elements, minimumSize) =>
       elements
-        .filter((element) => element.offsetParent && !element.closest('[aria-hidden=true]'))
+        .filter(
+          (element) =>
+            element.offsetParent &&
+            !element.closest('[aria-hidden=true], [data-testid=dev-banner]'),
+        )
         .filter((element) => Math.min(element.offsetWidth, element.offsetHeight) < minimumSize)
         .map((element) => element.ariaLabel ?? element.textContent),
     MINIMUM_TARGET_SIZE,
