@@ -21,6 +21,7 @@ from lotlantern.vehicle import BodyStyle
 ART_DIRECTORY = Path(__file__).resolve().parents[3] / "assets" / "art"
 PHOTO_HOST = "photos.example"
 ART_VIEW_BOX = "0 0 800 320"
+ART_WIDTH = 1400
 CLOSE_UP_WIDTH = 1800
 PAINTS = {
     "red": "#b91c26",
@@ -29,6 +30,15 @@ PAINTS = {
     "silver": "#aab2bd",
     "black": "#20242c",
     "green": "#2c6152",
+}
+# Each pair of body and paint costs four photos, and the photos take most of the seed's time.
+PAINTS_BY_BODY_STYLE: dict[BodyStyle, tuple[str, ...]] = {
+    "suv": ("red", "blue", "white", "black", "green"),
+    "sedan": ("red", "blue", "white", "silver"),
+    "pickup": ("red", "blue", "white", "black"),
+    "hatchback": ("blue", "silver", "green"),
+    "minivan": ("blue", "silver", "black"),
+    "coupe": ("red", "white", "black"),
 }
 
 
@@ -70,8 +80,8 @@ def render_layers(body_style: str) -> tuple[Image.Image, Image.Image]:
     art = (ART_DIRECTORY / f"{body_style}.svg").read_text(encoding="utf-8")
     paint_path = re.findall(r'<path id="\w+-paint"[^>]*/>', art)[0]
     unpainted_art = art.replace(paint_path, re.sub(r'fill="[^"]*"', 'fill="none"', paint_path))
-    details = render_svg(unpainted_art, ART_VIEW_BOX, CLOSE_UP_WIDTH)
-    paint_mask = render_svg(paint_path, ART_VIEW_BOX, CLOSE_UP_WIDTH // 2).getchannel("A")
+    details = render_svg(unpainted_art, ART_VIEW_BOX, ART_WIDTH)
+    paint_mask = render_svg(paint_path, ART_VIEW_BOX, ART_WIDTH // 2).getchannel("A")
     return paint_mask.resize(details.size), details
 
 

@@ -22,7 +22,6 @@ from lotlantern.state import AppState, open_app_state
 
 # Importing again after this long keeps the cars from expiring.
 REFRESH_INTERVAL = timedelta(days=1)
-CONCURRENCY = 1
 HEADERS = ("VIN", "Year", "Make", "Model", "Trim", "Price", "Mileage", "Photo URLs", "VDP URL")
 
 
@@ -59,13 +58,11 @@ async def seed_dealer(
         photo_hosts=[PHOTO_HOST],
     )
     await save_dealer(state.engine, registration)
-    if not await has_listings(state, dealer):
-        # An earlier feed with the prices before their cuts.
-        earlier_cars = [
-            replace(car, price=car.price + car.price_cut)
-            for car in cars
-            if car.price and car.price_cut
-        ]
+    earlier_cars = [
+        replace(car, price=car.price + car.price_cut) for car in cars if car.price and car.price_cut
+    ]
+    # Price cuts come from an earlier feed with higher prices.
+    if earlier_cars and not await has_listings(state, dealer):
         await import_feed(state, dealer.slug, write_feed(earlier_cars, website), is_forced=True)
     await import_feed(state, dealer.slug, write_feed(cars, website), is_forced=True)
 
@@ -90,9 +87,5 @@ async def seed_inventory(settings: Settings, base_url: str) -> None:
         if not dealers:
             return
         stock = generate_stock()
-        seeds = [
-            seed_dealer(state, dealer, stock[dealer], build_website(base_url, dealer))
-            for dealer in dealers
-        ]
-        for index in range(0, len(seeds), CONCURRENCY):
-            await asyncio.gather(*seeds[index : index + CONCURRENCY])
+        for dealer in dealers:
+            await seed_dealer(state, dealer, stock[dealer], build_website(base_url, dealer))

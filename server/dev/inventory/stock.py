@@ -6,16 +6,16 @@ from itertools import count
 from random import Random
 
 from dev.inventory.dealers import DEALERS, METROS, SHOWCASE_METRO, SampleDealer
-from dev.inventory.photos import PAINTS
+from dev.inventory.photos import PAINTS_BY_BODY_STYLE
 from dev.samples import SAMPLES
 from dev.sources.vehicles import PRICE_YEAR, SAMPLE_MODELS, SampleModel, Trim
 from dev.sources.vins import build_vin, decode_year
 
 DEFAULT_YEAR = 2019
 # Price context needs 9 cars of one model year with similar mileage.
-COMPARABLE_GROUP_SIZE = 10
+COMPARABLE_GROUP_SIZE = 9
 YEARLY_MILEAGE = 8_500
-MILEAGE_SPREAD = 11_000
+MILEAGE_SPREAD = 10_000
 PRICE_CUT_SHARE = 0.15
 MIN_EXOTIC_PRICE = 150_000
 
@@ -51,21 +51,23 @@ def generate_car(random: Random, model: SampleModel, year: int, serial_number: i
         year=year,
         price=round(model.estimate_price(year) * price_factor / 50) * 50,
         mileage=(PRICE_YEAR - year) * YEARLY_MILEAGE + mileage_offset,
-        paint=random.choice(list(PAINTS)),
+        paint=random.choice(PAINTS_BY_BODY_STYLE[model.body_style]),
         price_cut=random.choice((250, 500, 750, 1000)) if random.random() < PRICE_CUT_SHARE else 0,
     )
 
 
-def list_model_years(metro: str) -> Iterator[tuple[SampleModel, int]]:
+def list_model_years(random: Random, metro: str) -> Iterator[tuple[SampleModel, int]]:
     """Yield one item for each car of `metro`."""
     for model in SAMPLE_MODELS:
         if model.new_price >= MIN_EXOTIC_PRICE:
             continue
         sample_year = get_sample_year(model)
-        for year in model.years:
-            if abs(year - sample_year) <= 2:
-                is_grouped = year == sample_year or metro == SHOWCASE_METRO
-                yield from [(model, year)] * (COMPARABLE_GROUP_SIZE if is_grouped else 1)
+        years = [year for year in model.years if abs(year - sample_year) <= 2]
+        if metro == SHOWCASE_METRO:
+            yield from ((model, year) for year in years * COMPARABLE_GROUP_SIZE)
+        else:
+            yield from [(model, sample_year)] * COMPARABLE_GROUP_SIZE
+            yield model, random.choice(years)
 
 
 def generate_edge_cases(random: Random, serial_numbers: Iterator[int]) -> list[SampleCar]:
@@ -91,8 +93,11 @@ def generate_stock() -> dict[SampleDealer, list[SampleCar]]:
     serial_numbers = count(100_003, 97)
     stock: dict[SampleDealer, list[SampleCar]] = {dealer: [] for dealer in DEALERS}
     for metro, dealers in METROS.items():
-        for model, year in list_model_years(metro):
+        for model, year in list_model_years(random, metro):
             car = generate_car(random, model, year, next(serial_numbers))
-            stock[random.choice(dealers)].append(car)
+            dealer = random.choice(dealers)
+            # A dealer with price cuts takes two imports, so half of the dealers have none.
+            has_price_cuts = metro == SHOWCASE_METRO or dealer == dealers[0]
+            stock[dealer].append(car if has_price_cuts else replace(car, price_cut=0))
     stock[METROS[SHOWCASE_METRO][0]] += generate_edge_cases(random, serial_numbers)
     return stock

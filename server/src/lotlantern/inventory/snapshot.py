@@ -16,6 +16,10 @@ from lotlantern.matching import build_model_key, format_make, format_model
 
 ListingValues = dict[str, object]
 
+_INSERT = insert(ListingRow)
+_UPSERT = _INSERT.on_conflict_do_update(
+    index_elements=[ListingRow.id], set_=dict(_INSERT.excluded.items())
+)
 _NO_PRICE_CUT: ListingValues = {"price_cut_amount": None, "price_cut_at": None}
 
 
@@ -49,17 +53,6 @@ def build_listing_values(
         "url": car.url,
         **build_price_cut(current, car.price, imported_at),
     }
-
-
-async def upsert_listings(connection: AsyncConnection, rows: list[ListingValues]) -> None:
-    if rows:
-        statement = insert(ListingRow)
-        await connection.execute(
-            statement.on_conflict_do_update(
-                index_elements=[ListingRow.id], set_=dict(statement.excluded.items())
-            ),
-            rows,
-        )
 
 
 async def delete_listings(connection: AsyncConnection, listing_ids: set[UUID]) -> set[int]:
@@ -114,8 +107,10 @@ async def apply_snapshot(
 
     # An added VIN may be listed by another dealer, whose photos and price history go with it.
     affected_dealer_ids = await delete_listings(connection, delisted_ids | added_ids)
-    await clear_prices(connection, retained_ids)
-    await upsert_listings(connection, list(changed_rows.values()))
+    if retained_ids:
+        await clear_prices(connection, retained_ids)
+    if changed_rows:
+        await connection.execute(_UPSERT, list(changed_rows.values()))
     gallery_change_ids = await update_feed_galleries(connection, cars, photo_names)
     await update_listing_counts(connection, affected_dealer_ids | {dealer.id})
     await connection.execute(
