@@ -6,6 +6,7 @@ from contextlib import contextmanager
 from pathlib import Path
 from tempfile import TemporaryDirectory
 from typing import Annotated
+from urllib.parse import urlsplit
 
 import typer
 
@@ -67,7 +68,8 @@ def start_server(
     prepare_launch(host, port)
     configure_logging()
     with open_storage(is_temporary) as settings:
-        typer.echo("Preparing the sample data.")
+        database_name = urlsplit(settings.database_url).path.lstrip("/")
+        typer.echo(f"Preparing the sample data in {database_name}. A new database takes a while.")
         asyncio.run(prepare_sample_data(settings, build_base_url(host, port)))
         print_samples()
         serve_app(create_dev_app(settings), host, port)

@@ -9,11 +9,13 @@ from starlette.middleware.cors import CORSMiddleware
 from dev.inventory.dealer_pages import router as dealer_pages_router
 from dev.inventory.seed import seed_inventory
 from dev.inventory.token import DEV_INVENTORY_TOKEN
+from dev.reset import reset_source_data
 from dev.router import router as dev_router
 from dev.sources.faults import FaultSwitches
 from dev.sources.transport import create_transport
 from lotlantern.app import create_app
 from lotlantern.recalls.name_index_sync import sync_recall_names
+from lotlantern.scheduler import JOBS
 from lotlantern.settings import Settings
 from lotlantern.state import open_app_state
 
@@ -32,20 +34,22 @@ def build_dev_settings(database_url: str, photo_directory: Path) -> Settings:
     )
 
 
-async def prepare_sample_data(settings: Settings, base_url: str) -> None:
-    """Drop copies cached under an earlier run's faults, build the name index, and seed.
-
-    The sample dealers' links start with `base_url`, the address of this server.
-    """
+async def prepare_sources(settings: Settings) -> None:
     async with open_app_state(settings, create_transport(FaultSwitches())) as state:
-        await state.cache.clear()
-        await sync_recall_names(state, allow_shrink=True)
+        await reset_source_data(state)
+
+
+async def prepare_sample_data(settings: Settings, base_url: str) -> None:
+    """The sample dealers' links start with `base_url`, the address of this server."""
+    await prepare_sources(settings)
     await seed_inventory(settings, base_url)
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
     switches = FaultSwitches()
-    app = create_app(settings, create_transport(switches))
+    # reset_source_data builds the name index, and the job could overwrite it with an older one.
+    jobs = [job for job in JOBS if job.run is not sync_recall_names]
+    app = create_app(settings, create_transport(switches), jobs)
     app.state.fault_switches = switches
     app.include_router(dev_router, include_in_schema=False)
     app.include_router(dealer_pages_router)

@@ -2,6 +2,7 @@
 
 from fastapi import APIRouter
 
+from dev.reset import reset_source_data
 from dev.samples import SAMPLES, Sample
 from dev.sources.faults import CurrentFaults, Faults, Switches
 from lotlantern.api_model import ApiModel
@@ -26,7 +27,7 @@ async def get_faults(faults: CurrentFaults) -> Faults:
 
 @router.put("/faults")
 async def set_faults(faults: Faults, switches: Switches, state: State) -> Faults:
-    """Set all five switches. The cache is cleared, or its copies would hide the change."""
+    """Set all five switches. Cached copies are discarded, or they would hide the change."""
     switches.set_faults(faults)
-    await state.cache.clear()
+    await reset_source_data(state)
     return faults

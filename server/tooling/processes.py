@@ -8,7 +8,8 @@ import time
 from collections.abc import Callable, Iterator, Mapping, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
-from tempfile import TemporaryFile
+from pathlib import Path
+from tempfile import NamedTemporaryFile
 
 from tooling.databases import SERVER_DIRECTORY
 
@@ -22,10 +23,14 @@ STOP_TIMEOUT_SECONDS = 30
 class Server:
     port: int
     process: subprocess.Popen[bytes]
+    log_path: Path
 
     @property
     def url(self) -> str:
         return f"http://{LOOPBACK_HOST}:{self.port}"
+
+    def read_output(self) -> str:
+        return self.log_path.read_text(encoding="utf-8")
 
     def is_listening(self) -> bool:
         with socket.socket() as connection:
@@ -52,18 +57,17 @@ def run_module(arguments: Sequence[str], environment: Mapping[str, str]) -> Iter
     """Run `python -m <arguments> --host --port` until the block ends, then send it SIGTERM."""
     port = find_free_port()
     command = [sys.executable, "-m", *arguments, "--host", LOOPBACK_HOST, "--port", str(port)]
-    with TemporaryFile("w+") as log:
+    with NamedTemporaryFile() as log:
         process = subprocess.Popen(
             command, cwd=SERVER_DIRECTORY, env={**os.environ, **environment}, stdout=log, stderr=log
         )
-        server = Server(port, process)
+        server = Server(port, process, Path(log.name))
         try:
             wait_until(
                 lambda: process.poll() is not None or server.is_listening(), START_TIMEOUT_SECONDS
             )
             if process.returncode is not None:
-                log.seek(0)
-                raise RuntimeError(f"{arguments[0]} exited with {process.returncode}: {log.read()}")
+                raise RuntimeError(f"{arguments[0]} exited at its start:\n{server.read_output()}")
             yield server
         finally:
             process.terminate()

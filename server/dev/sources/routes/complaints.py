@@ -52,7 +52,7 @@ def generate_rows(model: SampleModel, year: int) -> list[Json]:
         "type": "Vehicle",
         "productYear": str(year),
         "productMake": model.make.upper(),
-        "productModel": model.recall_names[0],
+        "productModel": model.display_name.upper(),
         "manufacturer": model.manufacturer,
     }
     return [
