@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 import { test as baseTest, expect } from '@playwright/test';
 import { seedSettings } from './storage';
 
