@@ -10,6 +10,7 @@ import { ServicesContext } from './hooks/useServices';
 import { useThemeScheme } from './hooks/useThemeScheme';
 import type { AppServices } from './services/AppServices';
 import { createResponseCache } from './services/storage/responseCache';
+import { getSavedResponseKeys } from './store/garageStore';
 import { ThemeContext } from './theme';
 
 interface AppProvidersProps {
@@ -21,7 +22,7 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
   const [queryClient] = useState(createQueryClient);
   const [allServices] = useState(() => ({
     ...services,
-    responseCache: createResponseCache(() => new Set()),
+    responseCache: createResponseCache(getSavedResponseKeys),
   }));
   useQueryTriggers(services.network);
   useEffect(() => () => queryClient.clear(), [queryClient]);

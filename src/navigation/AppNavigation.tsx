@@ -8,6 +8,7 @@ import {
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useContext, useMemo } from 'react';
 import { colorsByScheme, ThemeContext } from '../theme';
+import { BackgroundSync } from './BackgroundSync';
 import { RootNavigator } from './RootNavigator';
 import { ToastHost } from './ToastHost';
 import { linking } from './linking';
@@ -32,6 +33,7 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
         <RootNavigator />
       </BottomSheetModalProvider>
       <ToastHost />
+      <BackgroundSync />
     </NavigationContainer>
   );
 }

@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Toast } from '../components/Toast';
-import { hideToast, useToastStore } from '../store/toastStore';
+import { hideToast, type ToastMessage, useToastStore } from '../store/toastStore';
 import { sizes, spacing, ThemeContext } from '../theme';
 
 const DURATION_MS = 4_000;
@@ -13,32 +13,39 @@ const DURATION_WITH_ACTION_MS = 8_000;
 const BOTTOM_OFFSET = 92;
 
 export function ToastHost(): ReactElement | null {
-  const toast = useToastStore((state) => state.toast);
+  const { toast, actionToast } = useToastStore();
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const inverseScheme = useContext(ThemeContext) === 'dark' ? 'light' : 'dark';
 
+  if (!toast && !actionToast) return null;
+  return (
+    <KeyboardStickyView offset={{ opened: bottom - spacing.md }} style={[styles.host, { bottom }]}>
+      <ThemeContext value={inverseScheme}>
+        {toast && <TimedToast toast={toast} />}
+        {actionToast && <TimedToast toast={actionToast} />}
+      </ThemeContext>
+    </KeyboardStickyView>
+  );
+}
+
+function TimedToast({ toast }: { toast: ToastMessage }) {
   useEffect(() => {
-    if (!toast) return;
-    const timeout = setTimeout(hideToast, toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS);
+    const duration = toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS;
+    const timeout = setTimeout(() => hideToast(toast), duration);
     return () => clearTimeout(timeout);
   }, [toast]);
 
-  if (!toast) return null;
   const handleAction = () => {
-    hideToast();
+    hideToast(toast);
     toast.action?.onPress();
   };
   return (
-    <KeyboardStickyView offset={{ opened: bottom - spacing.md }} style={[styles.host, { bottom }]}>
-      <Animated.View key={toast.message} entering={FadeInDown.duration(200)}>
-        <ThemeContext value={inverseScheme}>
-          <Toast
-            message={toast.message}
-            action={toast.action && { ...toast.action, onPress: handleAction }}
-          />
-        </ThemeContext>
-      </Animated.View>
-    </KeyboardStickyView>
+    <Animated.View key={toast.message} entering={FadeInDown.duration(200)}>
+      <Toast
+        message={toast.message}
+        action={toast.action && { ...toast.action, onPress: handleAction }}
+      />
+    </Animated.View>
   );
 }
 
@@ -48,6 +55,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: '100%',
     maxWidth: sizes.maxContentWidth,
+    gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     pointerEvents: 'box-none',
   },

@@ -1,3 +1,4 @@
+import createLimit from 'p-limit';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { t } from '../i18n';
 import {
@@ -25,17 +26,13 @@ export function createPersistedStore<State>(
 ): PersistedStore<State> {
   const useStore = create<State>(() => initialState);
   let isLoaded = false;
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  const runExclusively = createLimit(1);
 
   async function readState(): Promise<void> {
     isLoaded = false;
-    useStore.setState((await readVersionedValue(format)) ?? initialState, true);
+    const { state, isCorrupt } = await readVersionedValue(format);
+    if (isCorrupt) showToast({ message: t('common.storageCorrupt') });
+    useStore.setState(state ?? initialState, true);
     isLoaded = true;
   }
 
@@ -54,7 +51,7 @@ export function createPersistedStore<State>(
 
   return {
     useStore,
-    load: () => enqueueOperation(readState),
-    update: (reduce) => enqueueOperation(() => writeState(reduce)),
+    load: () => runExclusively(readState),
+    update: (reduce) => runExclusively(writeState, reduce),
   };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { buildReportResources } from '../api/report';
 import type { Schemas } from '../api/types';
 import {
   describeRemoval,
@@ -15,6 +16,7 @@ import {
   type Offer,
 } from '../services/garage/garageEntry';
 import { acknowledgeRecalls, applyRecallCheck } from '../services/garage/recallCheck';
+import { buildLenientArraySchema } from '../services/storage/versionedValue';
 import type { VehicleQuery } from '../services/vehicle/vehicleQuery';
 import { createPersistedStore } from './createPersistedStore';
 
@@ -24,6 +26,7 @@ export const garageStore = createPersistedStore<{ entries: GarageEntry[] }>(
     key: 'lotlantern.garage',
     version: 1,
     schema: z.object({ entries: z.array(garageEntrySchema) }),
+    salvageSchema: z.object({ entries: buildLenientArraySchema(garageEntrySchema) }),
   },
   { entries: [] },
 );
@@ -32,6 +35,14 @@ export const useGarage = garageStore.useStore;
 
 export function useGarageEntry(id: string): GarageEntry | undefined {
   return useGarage(({ entries }) => entries.find((entry) => entry.id === id));
+}
+
+/** The keys of the saved cars' responses in the device cache. */
+export function getSavedResponseKeys(): Set<string> {
+  const resources = useGarage
+    .getState()
+    .entries.flatMap(({ query }) => buildReportResources(query));
+  return new Set(resources.map(({ url }) => url));
 }
 
 export async function addGarageEntry(

@@ -21,17 +21,27 @@ const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
+const DEFAULT_SETTINGS: Settings = {
+  milesPerYear: 12_000,
+  priceOverride: null,
+  electricityPriceOverride: null,
+  units: 'us',
+  theme: 'dark',
+  location: null,
+  radiusMiles: 50,
+};
+
+/** Each missing or invalid field falls back to its default. */
+const salvageSchema = z.record(z.string(), z.unknown()).transform((storedFields) => {
+  const validFields = Object.entries(settingsSchema.shape)
+    .filter(([name, fieldSchema]) => fieldSchema.safeParse(storedFields[name]).success)
+    .map(([name]) => [name, storedFields[name]]);
+  return settingsSchema.parse({ ...DEFAULT_SETTINGS, ...Object.fromEntries(validFields) });
+});
+
 export const settingsStore = createPersistedStore<Settings>(
-  { key: 'lotlantern.settings', version: 1, schema: settingsSchema },
-  {
-    milesPerYear: 12_000,
-    priceOverride: null,
-    electricityPriceOverride: null,
-    units: 'us',
-    theme: 'dark',
-    location: null,
-    radiusMiles: 50,
-  },
+  { key: 'lotlantern.settings', version: 1, schema: settingsSchema, salvageSchema },
+  DEFAULT_SETTINGS,
 );
 
 export const useSettings = settingsStore.useStore;

@@ -1,0 +1,28 @@
+import { buildRecallsResource } from '../../api/report';
+import type { GarageEntry } from '../../services/garage/garageEntry';
+import { recordRecallCheck } from '../../store/garageStore';
+import { buildResourceQuery, isExpired, refreshResource } from '../resourceQuery';
+import { runTasks, type TaskContext } from './runTasks';
+
+export function isCheckDue({ lastCheckedAt }: GarageEntry): boolean {
+  return lastCheckedAt === null || isExpired(lastCheckedAt);
+}
+
+/**
+ * Updates the recall counts of `entries`, and returns whether every check got an answer.
+ * With `isForced`, the server is asked even if the device has a fresh copy.
+ */
+export function checkRecalls(
+  { services, queryClient, signal }: TaskContext,
+  entries: GarageEntry[],
+  isForced = false,
+): Promise<boolean> {
+  async function checkEntry({ id, query }: GarageEntry): Promise<void> {
+    const resource = buildRecallsResource(query);
+    const response = await (isForced
+      ? refreshResource(services, queryClient, resource)
+      : queryClient.fetchQuery(buildResourceQuery(services, resource)));
+    await recordRecallCheck(id, response);
+  }
+  return runTasks(entries, checkEntry, signal);
+}
