@@ -99,14 +99,15 @@ async def _build_models(state: AppState, year: int, make: str) -> CatalogModelsR
         for vehicle in vehicles
         for name in await list_recall_names(state, vehicle.year, list_source_makes(vehicle))
     ]
-    vpic_names, *tested_lists = await asyncio.gather(
-        list_vpic_names(state, vehicles[-1]),
-        *(list_epa_names(state, vehicle) for vehicle in vehicles),
-        *(list_rating_names(state, vehicle) for vehicle in vehicles),
+    list_functions = (list_vpic_names, list_epa_names, list_rating_names)
+    name_lists = await asyncio.gather(
+        *(list_names(state, vehicle) for list_names in list_functions for vehicle in vehicles)
     )
-    vpic_models = [model for name_make, model in vpic_names.value if name_make == make.upper()]
+    vpic_lists, tested_lists = name_lists[: len(vehicles)], name_lists[len(vehicles) :]
+    newest_vpic_names = next((names.value for names in reversed(vpic_lists) if names.value), [])
+    vpic_models = [model for name_make, model in newest_vpic_names if name_make == make.upper()]
     tested_names = [name for names in tested_lists for name in names.value]
     return CatalogModelsResponse(
         models=list_model_choices(year, make, vpic_models, tested_names, recall_names),
-        fetched_at=get_oldest_time(state, [vpic_names, *tested_lists]),
+        fetched_at=get_oldest_time(state, name_lists),
     )

@@ -10,7 +10,7 @@ from lotlantern.cache.resources import EPA_OPTIONS, EPA_VEHICLE
 from lotlantern.catalog.source_names import get_oldest_time, list_epa_names
 from lotlantern.fuel.labels import build_labels
 from lotlantern.fuel.selection import filter_by_named_powertrain, sort_by_fit
-from lotlantern.matching import NameMatch, format_searched_names, match_tested_names
+from lotlantern.matching import NameMatch, format_searched_names, match_fuel_names
 from lotlantern.sections import memoize_section
 from lotlantern.sources.epa import EpaVehicle
 from lotlantern.state import AppState
@@ -39,7 +39,7 @@ async def list_configurations(state: AppState, vehicle: Vehicle) -> Configuratio
 
 async def _build_configurations(state: AppState, vehicle: Vehicle) -> Configurations:
     names = await list_epa_names(state, vehicle)
-    matches = match_tested_names(vehicle, names.value)
+    matches = match_fuel_names(vehicle, names.value)
     results = await asyncio.gather(*(_fetch_records(state, vehicle.year, m) for m in matches))
     all_records = [record for result in results for record in result.value]
     records = sort_by_fit(vehicle, filter_by_named_powertrain(vehicle, all_records))

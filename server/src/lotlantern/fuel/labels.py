@@ -5,6 +5,7 @@ from collections import Counter
 from collections.abc import Callable
 
 from lotlantern.fuel.records import get_drive_type, get_fuel_type, get_record_powertrain
+from lotlantern.matching.display import format_words
 from lotlantern.matching.fit import list_distinguishing_words
 from lotlantern.sources.epa import EpaVehicle
 from lotlantern.vehicle import Vehicle
@@ -15,6 +16,7 @@ _REDUNDANT_WORD = re.compile(
     r"|DIESEL|NEW|[CK]15?0*|\d\.\dL",
     re.IGNORECASE,
 )
+_DOOR_CODE = re.compile(r"\(?\b(\d)[- ]?D(?:oo)?rs?\b\)?", re.IGNORECASE)
 _ENGINE_SUFFIXES = {"hybrid": "hybrid", "plug_in_hybrid": "plug-in hybrid", "diesel": "diesel"}
 _FUEL_NAMES = {"electricity": "Electric", "hydrogen": "Fuel cell", "natural_gas": "natural gas"}
 # In EPA's engine description, these codes name the fuel injection and the powertrain.
@@ -43,7 +45,7 @@ def _build_label(vehicle: Vehicle, record: EpaVehicle) -> str:
     words = list_distinguishing_words(vehicle, record.model)
     version = " ".join(word for word in words if not _REDUNDANT_WORD.fullmatch(word))
     return _join(
-        re.sub(r"\b(\d)[- ]?D(oo)?r\b", r"\1-door", version, flags=re.IGNORECASE).strip(" -"),
+        _DOOR_CODE.sub(r"\1-door", format_words(version)).strip(" -"),
         (get_drive_type(record) or "").upper(),
         _describe_engine(record),
         _describe_transmission(record),

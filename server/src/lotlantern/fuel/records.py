@@ -1,6 +1,7 @@
 """What an EPA record says, in the API's terms."""
 
 from lotlantern.fuel.schemas import FuelEconomy, FuelType, PlugInEconomy
+from lotlantern.matching.tokens import DRIVE_TOKENS, find_meaning, tokenize
 from lotlantern.sources.epa import EpaVehicle
 from lotlantern.vehicle import DriveType, Powertrain
 
@@ -32,8 +33,9 @@ def get_fuel_type(record: EpaVehicle) -> FuelType:
 
 def get_drive_type(record: EpaVehicle) -> DriveType | None:
     drive_type = _DRIVE_TYPES.get(record.drive)
-    # Before 2010 one drive value covers both, and only the name tells them apart.
-    return "awd" if drive_type == "4wd" and "AWD" in record.model else drive_type
+    # EPA files many all-wheel-drive cars as 4WD, and only the name tells them apart.
+    is_named_awd = find_meaning(DRIVE_TOKENS, tokenize(record.model)) == "awd"
+    return "awd" if drive_type == "4wd" and is_named_awd else drive_type
 
 
 def get_record_powertrain(record: EpaVehicle) -> Powertrain:

@@ -47,6 +47,11 @@ def has_other_engine(vehicle: Vehicle, record: EpaVehicle) -> bool:
     powertrains = {vehicle.powertrain, get_record_powertrain(record)}
     if len(powertrains & {"gasoline", "diesel", "electric"}) > 1:
         return True
+    if (
+        get_powertrain(vehicle) == "plug_in_hybrid"
+        and get_record_powertrain(record) != "plug_in_hybrid"
+    ):
+        return True
     return _measure_displacement_gap(vehicle, record) > _DISPLACEMENT_TOLERANCE_LITERS
 
 
@@ -94,8 +99,8 @@ def _measure_body_conflict(
     return measure_body_distance(vehicle, body_style)
 
 
-def _measure_rarity(vehicle: Vehicle, record: EpaVehicle) -> tuple[int, ...]:
-    """Among equal fits, prefer what the trim names, then the plain gasoline automatic."""
+def _measure_rarity(vehicle: Vehicle, record: EpaVehicle) -> tuple[float, ...]:
+    """Among equal fits, prefer what the trim names, then the base gasoline automatic."""
     fit = measure_name_fit(vehicle, record.make, record.model)
     return (
         get_record_powertrain(record) != "gasoline" or _uses_mpge(record),
@@ -103,6 +108,6 @@ def _measure_rarity(vehicle: Vehicle, record: EpaVehicle) -> tuple[int, ...]:
         (record.transmission or "").startswith("Manual"),
         fit.extra_token_count,
         find_door_count(tokenize(record.model)) in (2, 3),
-        -round(record.combined),
+        record.displacement_liters or 0,
         int(record.vehicle_id),
     )

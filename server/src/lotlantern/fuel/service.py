@@ -14,7 +14,7 @@ from lotlantern.fuel.schemas import (
     FuelResponse,
 )
 from lotlantern.fuel.selection import filter_equal_fits, has_other_engine
-from lotlantern.matching import is_heavy_duty
+from lotlantern.matching import is_full_size_pickup, is_heavy_duty
 from lotlantern.sections import memoize_section
 from lotlantern.state import AppState
 from lotlantern.vehicle import Vehicle
@@ -34,7 +34,12 @@ async def _build_fuel(state: AppState, parameters: FuelParameters) -> FuelRespon
     # An id of another model or year is ignored, and never sent upstream.
     chosen = next((c for c in items if c.record.vehicle_id == parameters.fuel_vehicle_id), None)
     selected = chosen or _find_best_fit(vehicle, items)
-    is_unrated = selected is None and is_heavy_duty(vehicle)
+    # A full-size pickup of unknown size with an engine that EPA lacks is a heavy-duty one.
+    is_unrated = selected is None and (
+        is_heavy_duty(vehicle) or (bool(items) and is_full_size_pickup(vehicle))
+    )
+    if is_unrated:
+        items = []
     return FuelResponse(
         configuration=build_fuel_economy(selected.record, selected.label) if selected else None,
         options=[FuelOption(fuel_vehicle_id=c.record.vehicle_id, label=c.label) for c in items],

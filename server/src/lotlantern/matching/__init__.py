@@ -2,7 +2,7 @@
 
 from lotlantern.matching.choices import list_model_choices
 from lotlantern.matching.display import format_make, format_model
-from lotlantern.matching.hints import get_powertrain, is_heavy_duty
+from lotlantern.matching.hints import get_powertrain, is_full_size_pickup, is_heavy_duty
 from lotlantern.matching.keys import build_model_key
 from lotlantern.matching.makes import get_brand, get_canonical_make, list_source_makes
 from lotlantern.matching.models import (
@@ -10,9 +10,10 @@ from lotlantern.matching.models import (
     format_searched_names,
     has_family_name,
     is_same_model,
+    match_fuel_names,
     match_names,
+    match_rating_names,
     match_recall_names,
-    match_tested_names,
 )
 
 __all__ = [
@@ -25,11 +26,13 @@ __all__ = [
     "get_canonical_make",
     "get_powertrain",
     "has_family_name",
+    "is_full_size_pickup",
     "is_heavy_duty",
     "is_same_model",
     "list_model_choices",
     "list_source_makes",
+    "match_fuel_names",
     "match_names",
+    "match_rating_names",
     "match_recall_names",
-    "match_tested_names",
 ]

@@ -5,13 +5,12 @@ from collections.abc import Hashable
 
 from lotlantern.matching.comparison import NEUTRAL_TOKENS
 from lotlantern.matching.display import format_model
-from lotlantern.matching.hints import is_heavy_duty
-from lotlantern.matching.keys import SIZED_FAMILIES
+from lotlantern.matching.hints import SIZED_FAMILIES, is_heavy_duty
 from lotlantern.matching.makes import get_brand, get_canonical_make
-from lotlantern.matching.models import match_recall_names, match_tested_names
+from lotlantern.matching.models import match_rating_names, match_recall_names
 from lotlantern.matching.names import parse_name
 from lotlantern.matching.tables import DERIVED_MODELS, DISTINCT_MODELS
-from lotlantern.matching.tokens import BODY_TOKENS, tokenize
+from lotlantern.matching.tokens import BODY_TOKENS, collect_tokens, tokenize
 from lotlantern.vehicle import Vehicle
 
 _PICKUP_SIZES = ("1500", "2500", "3500")
@@ -20,9 +19,9 @@ _COMMERCIAL_MODEL = re.compile(r"^F-?[5-9]|^E-?[45]|^[4-9]\d00$|CHASSIS|HEARSE|L
 _PICKUP_NAMES = {"CK": "C/K", "RAM": "Ram", "SIERRA": "Sierra", "SILVERADO": "Silverado"}
 # These say that an older generation was still sold, or repeat the model.
 _REDUNDANT_TOKENS = (
-    NEUTRAL_TOKENS
+    NEUTRAL_TOKENS - {"SUV"}
     | BODY_TOKENS["hatchback"]
-    | {"CLASSIC", "E", "EV", "HERITAGE", "JK", "LIMITED", "POLICE", "VEHICLE"}
+    | {"ALPINA", "CLASSIC", "E", "EV", "HERITAGE", "JK", "LIMITED", "POLICE", "VEHICLE"}
 )
 
 
@@ -43,11 +42,13 @@ def list_model_choices(
     listed = DISTINCT_MODELS.get(canonical_make, ()) + DERIVED_MODELS.get(canonical_make, ())
     own_brand_names = [name for name in tested_names if get_brand(name[0]) == get_brand(make)]
     candidates = [
-        *(choice for model in models for choice in _expand_model(make, model)),
         *(model for model in listed if _has_names(year, make, model, own_brand_names, [])),
+        *sorted(
+            (format_model(part) for model in models for part in _expand_model(make, model)), key=len
+        ),
     ]
     choices: dict[Hashable, str] = {}
-    for model in sorted(map(format_model, candidates), key=len):
+    for model in candidates:
         if _has_names(year, make, model, tested_names, recall_names):
             choices.setdefault(_build_identity(make, model), model)
     return sorted(choices.values(), key=_build_sort_key)
@@ -57,7 +58,11 @@ def _derive_models(make: str, tested_names: list[tuple[str, str]]) -> list[str]:
     """Return each family's shortest name, for a make that vPIC files under another (Scion)."""
     models_by_family: dict[str, str] = {}
     for name_make, model in sorted(tested_names, key=lambda name: len(name[1])):
-        words = [word for word in model.split() if not set(tokenize(word)) <= NEUTRAL_TOKENS]
+        words = [
+            word
+            for word in re.split("[(/]", model)[0].split()
+            if not set(tokenize(word)) <= NEUTRAL_TOKENS | collect_tokens(BODY_TOKENS)
+        ]
         if words and get_brand(name_make) == get_brand(make):
             models_by_family.setdefault(parse_name(make, model).family, " ".join(words))
     return list(models_by_family.values())
@@ -83,7 +88,7 @@ def _has_names(
 ) -> bool:
     vehicle = Vehicle(year=year, make=make, model=model[:80])
     family = parse_name(make, model).family
-    matches = match_tested_names(vehicle, tested_names)
+    matches = match_rating_names(vehicle, tested_names)
     if not matches and is_heavy_duty(vehicle):
         return bool(match_recall_names(vehicle, recall_names))
     # The name "TT" covers a TT RS, but does not show that one was sold.

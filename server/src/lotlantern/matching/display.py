@@ -9,22 +9,24 @@ _SPELLINGS = """
     ActiveHybrid allroad AMG and BMW BrightDrop bZ bZ4X C-Max DeVille e-Golf e-tron EcoSport
     eSprinter EuroVan GMC GranCabrio GranTurismo i-MiEV iA iM INEOS iQ iX iX3 LaCrosse LeSabre
     Mach-E McLaren MINI ProMaster smart SportWagen SuperCab SuperCrew tC TourX VinFast xA xB xD
-    xDrive 4MATIC 4Runner 4xe eAssist CrewMax Plug-in RAV4 PHEV FHEV MHEV FCEV NISMO
+    xDrive 4MATIC 4Runner 4xe eAssist CrewMax Plug-in RAV4 PHEV FHEV MHEV FCEV NISMO Si Am
 """
 _SPELLINGS_BY_KEY = {word.upper().replace("-", ""): word for word in _SPELLINGS.split()}
 _SPELLINGS_BY_KEY |= {"CROSSTREK": "Crosstrek", "SPORTBACK": "Sportback", "IONIQ": "Ioniq"}
 # Other words of up to three letters are initials, such as MDX and GTI.
 _SHORT_WORDS = """
-    AIR ALL BIG CAB CAR ECO EOS FE FIT GEO ION KIA LOW NEW OFF PRO RAM RIO SKY SOL TON VAN VUE
+    AIR ALL BIG CAB CAR ECO EOS FE FIT GAS GEO ION KIA LOW NEW OFF PRO RAM RIO SKY SOL TON VAN VUE
 """
 _SHORT_WORD_SET = frozenset(_SHORT_WORDS.split())
 _WORD_PATTERNS = (
     (re.compile(r"F([1-7]50)"), r"F-\1"),
     (re.compile(r"(M?\d{3}L?)I"), r"\1i"),
+    (re.compile(r"([A-Z]{0,2}\d{3})H(L?)"), r"\1h\2"),
+    (re.compile(r"XDRIVE(\d\d)I"), r"xDrive\1i"),
     (re.compile(r"I(\d)"), r"i\1"),
 )
 # vPIC's annotations: "Giulia (952)", "Kicks MPV", "NISSAN Z".
-_ANNOTATION = re.compile(r" \((PHEV|\d+)\)$| MPV$|^(NISSAN|POLESTAR) ", re.IGNORECASE)
+_ANNOTATION = re.compile(r" \((PHEV|\d+)\)$| (MPV|HATCHBACK)$|^(NISSAN|POLESTAR) ", re.IGNORECASE)
 
 
 def format_make(make: str) -> str:
@@ -35,8 +37,13 @@ def format_make(make: str) -> str:
 
 
 def format_model(model: str) -> str:
+    """Return "RAV4 Prime" for vPIC's "RAV4 Prime (PHEV)", and "F-150" for a feed's "F150"."""
+    return format_words(_ANNOTATION.sub("", " ".join(model.split())))
+
+
+def format_words(text: str) -> str:
     """Return "Corolla Cross" for "COROLLA CROSS". Words in mixed case keep their case."""
-    return " ".join(map(_format_word, _ANNOTATION.sub("", " ".join(model.split())).split()))
+    return " ".join(map(_format_word, text.split()))
 
 
 def _format_word(word: str) -> str:

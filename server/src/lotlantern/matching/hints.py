@@ -15,11 +15,15 @@ from lotlantern.matching.tables import DISTINCT_MODELS, TRIM_MODELS
 from lotlantern.matching.tokens import POWERTRAIN_TOKENS, find_meaning, tokenize
 from lotlantern.vehicle import Powertrain, Vehicle
 
+# Pickups whose sizes are different trucks. A van's size is only its payload.
+SIZED_FAMILIES = frozenset({"CK", "RAM", "SIERRA", "SILVERADO"})
+HALF_TON_SIZE = "1500"
 _SIZES_BY_TONNAGE = {"1/2": "1500", "3/4": "2500", "1": "3500"}
 _TONNAGE = re.compile(r"(?<![\d/])(1/2|3/4|1) TON")
 _SIZES_BY_TOKEN = {"HD": {"2500", "3500"}, "LD": {"1500"}, "LTD": {"1500"}}
-_HEAVY_DUTY_MODEL = re.compile(
-    r"FORD ([EF][2-7]50|EXCURSION)|HUMMER H[12]|NISSAN NV|\w+ (PROMASTER|SPRINTER)"
+_HEAVY_FAMILY = re.compile(
+    r"FORD ([EF][2-7]50|EXCURSION|TRANSIT)|HUMMER H[12]|NISSAN NV|\w+ (E?SPRINTER|PROMASTER)"
+    r"|CADILLAC ESCALADEIQL?|GMC HUMMER"
 )
 
 
@@ -35,8 +39,19 @@ def is_heavy_duty(vehicle: Vehicle) -> bool:
     name = parse_vehicle(vehicle)[0]
     if name.family == "TITAN":
         return "XD" in tokenize(f"{vehicle.model} {vehicle.series} {vehicle.trim}")
-    has_heavy_size = bool(name.numbers) and not name.is_engine_badged and "1500" not in name.numbers
-    return has_heavy_size or bool(_HEAVY_DUTY_MODEL.fullmatch(f"{name.make} {name.family}"))
+    return has_half_ton_sibling(vehicle) or _is_heavy_family(name)
+
+
+def has_half_ton_sibling(vehicle: Vehicle) -> bool:
+    """Return whether the vehicle is the heavy size of a model that also comes as a 1500."""
+    name = parse_vehicle(vehicle)[0]
+    has_heavy_size = bool(name.numbers) and HALF_TON_SIZE not in name.numbers
+    return has_heavy_size and not name.is_engine_badged and not _is_heavy_family(name)
+
+
+def is_full_size_pickup(vehicle: Vehicle) -> bool:
+    """Return whether the model's name covers both a half-ton and a heavy-duty pickup."""
+    return parse_vehicle(vehicle)[0].family in SIZED_FAMILIES
 
 
 def get_powertrain(vehicle: Vehicle) -> Powertrain | None:
@@ -60,6 +75,10 @@ def parse_hinted_name(
         _find_electric_model(name, powertrain) or _apply_hints(name, series, trim, powertrain)
         for name in names
     )
+
+
+def _is_heavy_family(name: ModelName) -> bool:
+    return bool(_HEAVY_FAMILY.fullmatch(f"{name.make} {name.family}"))
 
 
 def _apply_hints(

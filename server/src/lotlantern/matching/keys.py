@@ -1,6 +1,6 @@
 """The key under which listings of one model are stored and searched."""
 
-from lotlantern.matching.hints import parse_hinted_name
+from lotlantern.matching.hints import HALF_TON_SIZE, SIZED_FAMILIES, parse_hinted_name
 from lotlantern.matching.makes import get_canonical_make
 from lotlantern.matching.tables import DERIVED_MODELS, DISTINCT_MODELS
 from lotlantern.vehicle import Powertrain
@@ -8,9 +8,6 @@ from lotlantern.vehicle import Powertrain
 _MAXIMUM_KEY_LENGTH = 200
 # One feed vendor cuts model names at this length.
 _TRUNCATED_MODEL_LENGTH = 15
-# Pickups whose sizes are different trucks. A van's size is only its payload.
-SIZED_FAMILIES = frozenset({"CK", "RAM", "SIERRA", "SILVERADO"})
-HALF_TON_SIZE = "1500"
 
 
 def build_model_key(

@@ -4,8 +4,8 @@ from collections.abc import Iterable
 from typing import NamedTuple
 
 from lotlantern.matching.comparison import is_ruled_out, is_same_family, list_extra_tokens
-from lotlantern.matching.display import format_model
-from lotlantern.matching.hints import is_heavy_duty, parse_vehicle
+from lotlantern.matching.display import format_words
+from lotlantern.matching.hints import has_half_ton_sibling, parse_vehicle
 from lotlantern.matching.names import parse_alternatives, parse_name
 from lotlantern.vehicle import Vehicle
 
@@ -41,35 +41,22 @@ def match_recall_names(vehicle: Vehicle, names: Names) -> list[NameMatch]:
 
 def match_names(vehicle: Vehicle, names: Names) -> list[NameMatch]:
     """Return the names of the vehicle's own model, or else those of its base model."""
-    candidates = [c for c in _list_candidates(vehicle, names) if not c.is_derived]
-    own_matches = [candidate.match for candidate in candidates if not candidate.is_base]
-    return own_matches or [candidate.match for candidate in candidates]
+    return _prefer_own_model([c for c in _list_candidates(vehicle, names) if not c.is_derived])
 
 
-def match_tested_names(vehicle: Vehicle, names: Names) -> list[NameMatch]:
-    """Return the names whose crash or fuel tests are of this model, with any of its engines.
+def match_rating_names(vehicle: Vehicle, names: Names) -> list[NameMatch]:
+    """Return the names of this model with any engine. A base model's crash tests never apply."""
+    return [c.match for c in _list_tested_candidates(vehicle, names) if not c.is_base]
 
-    A base model's results never apply, nor do those of a lighter truck.
-    """
-    own = parse_vehicle(vehicle)[0]
-    any_engine = vehicle.model_copy(
-        update={
-            "powertrain": "electric" if vehicle.powertrain == "electric" else None,
-            "trim": None if own.is_engine_badged else vehicle.trim,
-        }
-    )
-    needs_size = is_heavy_duty(vehicle) and bool(own.numbers)
-    return [
-        match
-        for match, is_derived, is_base in _list_candidates(any_engine, names)
-        if not (is_derived or is_base)
-        and (not needs_size or parse_name(match.make, match.model).numbers)
-    ]
+
+def match_fuel_names(vehicle: Vehicle, names: Names) -> list[NameMatch]:
+    """Like `match_rating_names`, but EPA lists a body that does not change MPG as its base."""
+    return _prefer_own_model(_list_tested_candidates(vehicle, names))
 
 
 def format_searched_names(matches: Iterable[NameMatch]) -> list[str]:
     """Return the display spelling of each matched model, once."""
-    return list(dict.fromkeys(format_model(match.model) for match in matches))
+    return list(dict.fromkeys(format_words(match.model) for match in matches))
 
 
 def is_same_model(vehicle: Vehicle, make: str, model: str) -> bool:
@@ -82,6 +69,34 @@ def has_family_name(vehicle: Vehicle, names: Names) -> bool:
     """Return whether any of `names` is of the vehicle's family, even one that it rules out."""
     own = parse_vehicle(vehicle)[0]
     return any(is_same_family(own, parse_name(make, model)) for make, model in names)
+
+
+def _prefer_own_model(candidates: list[_Candidate]) -> list[NameMatch]:
+    own_matches = [candidate.match for candidate in candidates if not candidate.is_base]
+    return own_matches or [candidate.match for candidate in candidates]
+
+
+def _list_tested_candidates(vehicle: Vehicle, names: Names) -> list[_Candidate]:
+    """Engine hints only rank these names, so that the shopper can select another version."""
+    any_engine = vehicle.model_copy(
+        update={
+            "powertrain": "electric" if vehicle.powertrain == "electric" else None,
+            "trim": None if parse_vehicle(vehicle)[0].is_engine_badged else vehicle.trim,
+        }
+    )
+    pairs = [
+        (candidate, parse_name(candidate.match.make, candidate.match.model))
+        for candidate in _list_candidates(any_engine, names)
+        if not candidate.is_derived
+    ]
+    # A name without a size is the half-ton's.
+    if has_half_ton_sibling(vehicle):
+        pairs = [(candidate, name) for candidate, name in pairs if name.numbers]
+    # A RAV4 Prime takes the plain RAV4's names only if it has none of its own.
+    own = parse_name(vehicle.make, vehicle.model)
+    is_named = own.powertrain is not None and not own.is_engine_badged
+    named = [c for c, name in pairs if is_named and name.powertrain == own.powertrain]
+    return named or [candidate for candidate, _ in pairs]
 
 
 def _list_candidates(vehicle: Vehicle, names: Names) -> list[_Candidate]:

@@ -50,6 +50,7 @@ RENAMES: dict[str, tuple[tuple[str, str], ...]] = {
     ),
     # "Cooper" and "John Cooper Works" are trims of every body; alone they mean the Hardtop.
     "MINI": (
+        (r"CLUBVAN", "CLUBMAN"),
         (r"^(.+) (CLUBMAN|COUNTRYMAN|PACEMAN)\b", r"\2 \1"),
         (r"^(?=HARDTOP|CONVERTIBLE|COUPE|ROADSTER|JCW|JOHN)", "COOPER "),
     ),

@@ -17,7 +17,7 @@ _SPLIT_CODE = re.compile(r"\b([2-5])[- ](?:D(?:OO)?R\b|(MATIC))")
 # In each table, the first value with a token in the name applies.
 POWERTRAIN_TOKENS: dict[Powertrain, set[str]] = {
     "plug_in_hybrid": {"PHEV", "PLUG", "PLUGIN", "ENERGI", "PRIME", "4XE", "IPERFORMANCE"},
-    "hybrid": {"HYBRID", "HEV", "FHEV"},
+    "hybrid": {"HYBRID", "HEV", "FHEV", "HV", "ACTIVEHYBRID"},
     "electric": {"EV", "BEV", "ELECTRIC", "ELECTRIFIED", "LIGHTNING", "TRON"},
     "diesel": {"DIESEL", "ECODIESEL", "TDI", "BLUETEC", "CDI"},
     "gasoline": {"GAS"},

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 
-from lotlantern.matching import format_model
+from lotlantern.matching.display import format_words
 from lotlantern.matching.fit import list_distinguishing_words
 from lotlantern.matching.names import find_sizes
 from lotlantern.matching.tokens import (
@@ -18,24 +18,29 @@ from lotlantern.vehicle import BodyStyle, CabType, DriveType, Vehicle
 
 FIRST_CURRENT_SCALE_YEAR = 2011
 
-_CAB_NAME = r"((SUPER |REGULAR |EXTENDED |CREW |QUAD |KING |DOUBLE |ACCESS )(CAB|CREW)|SUPER\w+) +"
-# NHTSA's codes, as (pattern, shopper's words). A cab code replaces the cab in the model's name.
+_CAB_CODE = re.compile(r"P[UC]/[CER]C")
+_CAB_NAME = re.compile(
+    r"\b(SUPER ?|REGULAR |EXTENDED |CREW |QUAD |KING |DOUBLE |ACCESS )(CAB|CREW)\b"
+)
+# NHTSA's codes, as (pattern, shopper's words).
 _CODES = (
-    (rf"({_CAB_NAME})?(.*?)P[UC]/CC", r"\5Crew cab"),
-    (rf"({_CAB_NAME})?(.*?)PU/EC", r"\5Extended cab"),
-    (rf"({_CAB_NAME})?(.*?)PU/RC", r"\5Regular cab"),
+    (r"P[UC]/CC|CREW CAB|SUPER ?CREW", "Crew cab"),
+    (r"PU/EC|EXTENDED CAB|SUPER ?CAB", "Extended cab"),
+    (r"PU/RC|REGULAR CAB", "Regular cab"),
+    (r"\b(XDRIVE|QUATTRO|4MATIC)\b", ""),
     (r"\b3 ?HB\b", "3-door hatchback"),
     (r"\b\d ?HB\b", "Hatchback"),
     (r"\bSW\b", "Wagon"),
+    (r"\bCABRIO(LET)?\b", "Convertible"),
     (r"\bCV\b", "Cargo van"),
     (r"\bPV\b", "Passenger van"),
     (r"\bMV\b", "Minivan"),
     (r"\b3?C(?=( +([AFR24]WD\S*|\w+ RELEASE))*$)", "Convertible"),
     (r"\bW/ ?SAB\b", "with side air bags"),
     (r"\bW/ ?ESC\b", "with stability control"),
-    (r"\(?EARLY RELEASE\)?", "(early release)"),
-    (r"\(?LATER RELEASE\)?", "(later release)"),
-    (r"\bF?HEV\b", "Hybrid"),
+    (r"EARLY RELEASE", "(early release)"),
+    (r"LATER RELEASE", "(later release)"),
+    (r"\b(F?HEV|HV)\b", "Hybrid"),
     (r"\bPHEV\b", "Plug-in hybrid"),
     (r"\bBEV\b", "Electric"),
 )
@@ -55,13 +60,15 @@ class VariantDescription:
 
 
 def parse_description(vehicle: Vehicle, description: str) -> VariantDescription:
-    text = " ".join(description.upper().split()).removeprefix(f"{vehicle.year} ")
-    words = " ".join(list_distinguishing_words(vehicle, text))
+    text = " ".join(re.sub("[()]", " ", description.upper()).split()[1:])
+    # The model's name may state the cab as well, in the manufacturer's words.
+    words = _CAB_NAME.sub("", text) if _CAB_CODE.search(text) else text
     door_codes = _CURRENT_DOOR_CODES if vehicle.year >= FIRST_CURRENT_SCALE_YEAR else ()
     for pattern, replacement in (*_CODES, *door_codes, _DOOR_CODE):
         words = re.sub(pattern, replacement, words, count=1)
-    label = _remove_repeated_words(format_model(words)).replace("4X", "4x")
-    tokens = tokenize(label)
+    tokens = tokenize(words)
+    own_words = " ".join(list_distinguishing_words(vehicle, words))
+    label = _remove_repeated_words(format_words(own_words)).replace("4X", "4x")
     return VariantDescription(
         label=label[:1].upper() + label[1:] or "All versions",
         body_style=find_meaning(BODY_TOKENS, tokens),

@@ -8,7 +8,7 @@ from typing import NamedTuple
 from lotlantern.cache.resource import Fetched
 from lotlantern.cache.resources import RATING, RATING_VARIANTS
 from lotlantern.catalog.source_names import get_oldest_time, list_rating_names
-from lotlantern.matching import NameMatch, format_searched_names, match_tested_names
+from lotlantern.matching import NameMatch, format_searched_names, match_rating_names
 from lotlantern.matching.fit import (
     has_other_size,
     is_other_drive,
@@ -40,7 +40,7 @@ async def get_ratings(state: AppState, vehicle: Vehicle) -> RatingsResponse:
 
 async def _build_ratings(state: AppState, vehicle: Vehicle) -> RatingsResponse:
     names = await list_rating_names(state, vehicle)
-    matches = match_tested_names(vehicle, names.value)
+    matches = match_rating_names(vehicle, names.value)
     results = await asyncio.gather(*(_fetch_records(state, vehicle.year, m) for m in matches))
     all_variants = (
         _Variant(match, record, parse_description(vehicle, record.description))
@@ -69,7 +69,7 @@ async def _fetch_records(
     return Fetched([record.value for record in records], oldest_time)
 
 
-def _measure_distance(vehicle: Vehicle, variant: _Variant) -> tuple[int, ...]:
+def _measure_distance(vehicle: Vehicle, variant: _Variant) -> tuple[int | str, ...]:
     """What the vehicle is known to be comes first: its own variant may be an unrated one."""
     fit = measure_name_fit(vehicle, variant.name.make, variant.name.model)
     description, record = variant.description, variant.record
@@ -89,6 +89,9 @@ def _measure_distance(vehicle: Vehicle, variant: _Variant) -> tuple[int, ...]:
         # Without hints, the most common bodies lead.
         description.cab_type not in (None, "crew"),
         description.body_style in ("coupe", "convertible") or description.door_count == 2,
+        description.label,
+        # Of two production releases that nothing tells apart, the worse one leads.
+        record.overall or 0,
     )
 
 
