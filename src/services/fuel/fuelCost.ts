@@ -10,7 +10,7 @@ export interface FuelCostInputs {
   electricityPrice: number | null;
 }
 
-interface FuelSettings {
+export interface FuelSettings {
   milesPerYear: number;
   priceOverride: number | null;
   electricityPriceOverride: number | null;

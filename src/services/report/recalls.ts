@@ -1,0 +1,47 @@
+import type { Schemas } from '../../api/types';
+import { t } from '../../i18n';
+
+type Recall = Schemas['Recall'];
+
+export interface UrgentNotice {
+  kind: 'doNotDrive' | 'parkOutside';
+  campaignId: string;
+  title: string;
+  message: string;
+}
+
+function formatUrgentMessage({ isAftermarket, variantNames }: Recall): string {
+  if (isAftermarket) return t('report.recalls.urgent.aftermarketMessage');
+  return variantNames.length > 0
+    ? t('report.recalls.urgent.variantMessage', { names: variantNames.join(', ') })
+    : t('report.recalls.urgent.message');
+}
+
+function buildUrgentNotices(kind: UrgentNotice['kind'], recalls: Recall[]): UrgentNotice[] {
+  // A recall of the model itself speaks for the rest, so that a narrower one never hides it.
+  const recall =
+    recalls.find(
+      ({ isAftermarket, variantNames }) => !isAftermarket && variantNames.length === 0,
+    ) ?? recalls[0];
+  if (!recall) return [];
+  const title = t(`report.recalls.urgent.${kind}`);
+  return [{ kind, campaignId: recall.campaignId, title, message: formatUrgentMessage(recall) }];
+}
+
+/** At most one notice for do-not-drive recalls, then at most one for park-outside recalls. */
+export function listUrgentNotices(recalls: Recall[]): UrgentNotice[] {
+  const doNotDriveRecalls = recalls.filter((recall) => recall.isDoNotDrive);
+  const parkOutsideRecalls = recalls.filter((recall) => recall.isParkOutside);
+  return [
+    ...buildUrgentNotices('doNotDrive', doNotDriveRecalls),
+    ...buildUrgentNotices('parkOutside', parkOutsideRecalls),
+  ];
+}
+
+/** The newest `reportDate`. The list is not in date order, because urgent recalls lead it. */
+export function findLatestRecallDate(recalls: Recall[]): string | undefined {
+  return recalls
+    .flatMap(({ reportDate }) => reportDate ?? [])
+    .sort()
+    .pop();
+}
