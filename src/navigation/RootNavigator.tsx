@@ -2,7 +2,14 @@ import { createStackNavigator, type StackNavigationOptions } from '@react-naviga
 import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ChecklistScreen } from '../screens/checklist/ChecklistScreen';
+import { CompareScreen } from '../screens/compare/CompareScreen';
+import { CompareSelectionScreen } from '../screens/compare/CompareSelectionScreen';
+import { ListingDetailScreen } from '../screens/listingDetail/ListingDetailScreen';
+import { ListingsScreen } from '../screens/listings/ListingsScreen';
+import { PickerScreen } from '../screens/picker/PickerScreen';
 import { ReportScreen } from '../screens/report/ReportScreen';
+import { ScannerScreen } from '../screens/scanner/ScannerScreen';
+import { AboutScreen } from '../screens/settings/AboutScreen';
 import { TabNavigator } from './TabNavigator';
 import type { RootStackParamList } from './routes';
 
@@ -18,8 +25,15 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Scanner" component={ScannerScreen} />
+      <Stack.Screen name="Picker" component={PickerScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Checklist" component={ChecklistScreen} />
+      <Stack.Screen name="Listings" component={ListingsScreen} />
+      <Stack.Screen name="ListingDetail" component={ListingDetailScreen} />
+      <Stack.Screen name="CompareSelection" component={CompareSelectionScreen} />
+      <Stack.Screen name="Compare" component={CompareScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

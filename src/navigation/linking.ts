@@ -29,6 +29,7 @@ const PARAMETER_SCHEMAS: Partial<Record<string, z.ZodType<object>>> = {
     series: true,
     powertrain: true,
   }),
+  Compare: z.object({ first: z.string(), second: z.string(), third: z.string().optional() }),
   ListingDetail: z.object({ id: z.string().regex(/^[\w-]{1,64}$/) }),
 };
 
@@ -42,6 +43,9 @@ const config: LinkingOptions<RootStackParamList>['config'] = {
     Checklist: 'checklist',
     Listings: 'listings',
     ListingDetail: 'listing/:id',
+    CompareSelection: 'choose-cars',
+    Compare: 'compare',
+    About: 'about',
   },
 };
 

@@ -26,9 +26,17 @@ export interface ReportFocus {
   campaignId?: string;
 }
 
+/** Asks Home to focus its VIN field. */
+export interface VinEntryRequest {
+  /** Replaces the field's text. */
+  vin?: string;
+  /** Why the shopper cannot scan. */
+  scannerFailure?: 'no_camera' | 'no_recognizer';
+}
+
 // Parameters are flat strings and numbers, because they are also the query string of a link.
 export type TabParamList = {
-  Home: undefined;
+  Home: VinEntryRequest | undefined;
   ForSale: undefined;
   Garage: undefined;
   Settings: undefined;
@@ -42,6 +50,10 @@ export type RootStackParamList = {
   Checklist: VehicleQuery;
   Listings: Pick<VehicleQuery, 'year' | 'make' | 'model' | 'series' | 'powertrain'>;
   ListingDetail: { id: string };
+  CompareSelection: undefined;
+  /** The ids of Garage entries. */
+  Compare: { first: string; second: string; third?: string };
+  About: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<

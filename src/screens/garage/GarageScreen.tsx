@@ -1,15 +1,68 @@
-import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, useMemo, useRef } from 'react';
+import { type FlatList, RefreshControl, StyleSheet } from 'react-native';
+import Animated, { LinearTransition } from 'react-native-reanimated';
+import { useShallow } from 'zustand/react/shallow';
 import { Screen, screenStyles } from '../../components/Screen';
-import { TabHeader } from '../../components/TabHeader';
-import { t } from '../../i18n';
+import { useGarageRefresh } from '../../hooks/useGarageRefresh';
+import { useServices } from '../../hooks/useServices';
+import type { TabScreenProps } from '../../navigation/routes';
+import { removeEntryWithUndo } from '../../store/garageRemoval';
+import { useGarage } from '../../store/garageStore';
+import { useColors } from '../../theme';
+import { EmptyGarage } from './EmptyGarage';
+import { type EntryActions, EntryCard } from './EntryCard';
+import { GarageHeader } from './GarageHeader';
+import { useDetailsSheet } from './useDetailsSheet';
 
-export function GarageScreen(): ReactElement {
+export function GarageScreen({ navigation }: TabScreenProps<'Garage'>): ReactElement {
+  const colors = useColors();
+  const { haptics } = useServices();
+  const entryIds = useGarage(useShallow(({ entries }) => entries.map(({ id }) => id)));
+  const { isRefreshing, refreshAll } = useGarageRefresh();
+  const { detailsSheet, editDetails } = useDetailsSheet();
+  const listRef = useRef<FlatList<string>>(null);
+  useScrollToTop(listRef);
+
+  const actions = useMemo<EntryActions>(
+    () => ({
+      open: ({ query, hasNewRecall }) =>
+        navigation.navigate('Report', hasNewRecall ? { ...query, section: 'recalls' } : query),
+      edit: editDetails,
+      remove: ({ id }) => {
+        haptics.play('warning');
+        void removeEntryWithUndo(id);
+      },
+    }),
+    [navigation, editDetails, haptics],
+  );
+
   return (
     <Screen hasPattern>
-      <ScrollView contentContainerStyle={screenStyles.tabContent}>
-        <TabHeader title={t('common.tabs.Garage')} />
-      </ScrollView>
+      <Animated.FlatList
+        ref={listRef}
+        data={entryIds}
+        keyExtractor={(id) => id}
+        renderItem={({ item: id }) => <EntryCard id={id} actions={actions} />}
+        itemLayoutAnimation={LinearTransition}
+        initialNumToRender={6}
+        windowSize={7}
+        ListHeaderComponent={<GarageHeader entryIds={entryIds} />}
+        ListEmptyComponent={<EmptyGarage onLookUp={() => navigation.navigate('Home')} />}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refreshAll}
+            tintColor={colors.textMuted}
+            colors={[colors.accentText]}
+            progressBackgroundColor={colors.surface}
+          />
+        }
+        contentContainerStyle={[screenStyles.tabContent, styles.content]}
+      />
+      {detailsSheet}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1 } });

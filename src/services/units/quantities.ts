@@ -34,9 +34,12 @@ export type ParsedQuantity = { value: number; error?: never } | { value?: never;
 const GROUPED_NUMBER_PATTERN = /^-?([1-9]\d{0,2}(,\d{3})+|\d*)(\.\d*)?$/;
 // The decimal keypad of many locales has a comma and no point.
 const DECIMAL_COMMA_PATTERN = /^-?\d*,\d{1,2}$/;
+// In a whole number, "74,21" is a typo and "74.210" may mean 74,210. Neither is 74.
+const AMBIGUOUS_WHOLE_NUMBER_PATTERN = /,\d{1,2}$|\.\d{3}$/;
 
-function parseNumber(text: string): number {
+function parseNumber(text: string, { fractionDigits }: Quantity): number {
   const digits = text.replace(/[$\s]/g, '');
+  if (fractionDigits === 0 && AMBIGUOUS_WHOLE_NUMBER_PATTERN.test(digits)) return NaN;
   if (DECIMAL_COMMA_PATTERN.test(digits)) return parseFloat(digits.replace(',', '.'));
   return GROUPED_NUMBER_PATTERN.test(digits) ? parseFloat(digits.replaceAll(',', '')) : NaN;
 }
@@ -53,7 +56,7 @@ export function formatQuantity(value: number, quantity: Quantity, units: Units):
 
 /** Parses typed `text` in the shopper's `units` into a value in US units, or a field error. */
 export function parseQuantity(text: string, quantity: Quantity, units: Units): ParsedQuantity {
-  const typedValue = parseNumber(text);
+  const typedValue = parseNumber(text, quantity);
   if (Number.isNaN(typedValue)) {
     const example = formatQuantity(quantity.example, quantity, units);
     return { error: t('common.quantity.notANumber', { example }) };
@@ -61,7 +64,7 @@ export function parseQuantity(text: string, quantity: Quantity, units: Units): P
   // The limits are compared as displayed, so that typing a displayed limit is accepted.
   const minimum = formatQuantity(quantity.minimum, quantity, units);
   const maximum = formatQuantity(quantity.maximum, quantity, units);
-  if (typedValue < parseNumber(minimum) || typedValue > parseNumber(maximum)) {
+  if (typedValue < parseNumber(minimum, quantity) || typedValue > parseNumber(maximum, quantity)) {
     return { error: t('common.quantity.outOfRange', { minimum, maximum }) };
   }
   return { value: typedValue / getFactor(quantity, units) };

@@ -1,0 +1,53 @@
+import { t } from '../../i18n';
+import { formatDate, joinParts } from '../../utils/format';
+import type { GarageEntry } from '../garage/garageEntry';
+import { buildReportLink, joinLines } from '../share/shareLinks';
+import { formatVehicleTitleWithTrim } from '../vehicle/vehicleText';
+import type { CellContent } from './cells';
+import type { ComparisonRow } from './comparison';
+
+const VIN_ENDING_LENGTH = 6;
+
+/** The car's title, with the end of its VIN if another of `entries` has the same title. */
+export function formatCarName({ query }: GarageEntry, entries: GarageEntry[]): string {
+  const title = formatVehicleTitleWithTrim(query);
+  const isUnique =
+    entries.filter((entry) => formatVehicleTitleWithTrim(entry.query) === title).length === 1;
+  if (isUnique || !query.vin) return title;
+  return t('compare.nameWithVin', { title, vinEnding: query.vin.slice(-VIN_ENDING_LENGTH) });
+}
+
+/** "4 · Park outside". */
+export function formatCell({ value, detail, urgentKinds = [] }: CellContent): string {
+  return joinParts([value, ...urgentKinds.map((kind) => t(`common.${kind}`)), detail]);
+}
+
+function formatCar({ id, query }: GarageEntry, rows: ComparisonRow[]): string {
+  const lines = rows.flatMap(({ label, cells }) =>
+    cells
+      .filter((cell) => cell.entry.id === id && !(cell.status === 'editable' && cell.isMissing))
+      .map((cell) => t('compare.share.line', { label, value: formatCell(cell) })),
+  );
+  return joinLines([
+    formatVehicleTitleWithTrim(query),
+    query.vin && t('report.share.vin', { vin: query.vin }),
+    ...lines,
+    buildReportLink(query),
+  ]);
+}
+
+/** The comparison as a message, without the notes. `savedAt` dates data that may be old. */
+export function buildComparisonText(
+  entries: GarageEntry[],
+  rows: ComparisonRow[],
+  savedAt: string | null,
+): string {
+  return [
+    t('compare.share.heading', { count: entries.length }),
+    ...entries.map((entry) => formatCar(entry, rows)),
+    joinLines([
+      savedAt && t('common.savedOn', { date: formatDate(savedAt) }),
+      t('report.share.footer'),
+    ]),
+  ].join('\n\n');
+}
