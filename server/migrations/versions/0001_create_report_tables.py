@@ -34,7 +34,15 @@ def upgrade() -> None:
         sa.Column("injury_count", sa.SmallInteger, nullable=False),
         sa.Column("death_count", sa.SmallInteger, nullable=False),
         sa.Column("summary", sa.Text, nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text,
+            sa.Computed('lower(summary COLLATE "C")', persisted=True),
+            nullable=False,
+        ),
     )
+    # Keeps long narratives uncompressed and in the row, since a search reads every one.
+    op.execute("ALTER TABLE complaints SET (toast_tuple_target = 8160)")
     op.create_table(
         "recall_names",
         sa.Column("make", sa.Text, primary_key=True),

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from datetime import datetime
-from functools import partial
+from functools import lru_cache, partial
 from typing import Any, ClassVar
 
 import asyncpg
@@ -52,15 +52,23 @@ async def _open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Rec
 
 def connect_without_transaction(engine: AsyncEngine) -> AsyncConnection:
     """Return a connection whose statements each commit, which saves BEGIN and ROLLBACK."""
-    return engine.execution_options(isolation_level="AUTOCOMMIT").connect()
+    return _get_autocommit_engine(engine).connect()
+
+
+@lru_cache(maxsize=1)
+def _get_autocommit_engine(engine: AsyncEngine) -> AsyncEngine:
+    return engine.execution_options(isolation_level="AUTOCOMMIT")
 
 
 async def copy_rows(
     connection: AsyncConnection, table: FromClause, rows: Iterable[Sequence[object]]
 ) -> None:
-    """Insert `rows`, in the table's column order, with COPY. The transaction must have begun."""
+    """COPY `rows`, in the order of the non-computed columns. Needs a begun transaction."""
     driver_connection = (await connection.get_raw_connection()).driver_connection
     assert driver_connection is not None
+    column_names = [
+        column.name for column in table.columns if not getattr(column, "computed", None)
+    ]
     await driver_connection.copy_records_to_table(
-        table.description, records=rows, columns=table.columns.keys()
+        table.description, records=rows, columns=column_names
     )

@@ -3,8 +3,9 @@
 import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable, Hashable
 from contextlib import asynccontextmanager
+from dataclasses import dataclass
 from datetime import datetime
-from typing import Protocol, TypeVar
+from typing import Generic, Protocol, TypeVar
 
 from lotlantern.errors import UpstreamError, UpstreamTimeoutError
 from lotlantern.state import AppState
@@ -17,6 +18,13 @@ class Dated(Protocol):
 
 ResultT = TypeVar("ResultT", bound=Dated)
 ValueT = TypeVar("ValueT")
+
+
+@dataclass(frozen=True)
+class Incomplete(Generic[ValueT]):
+    """A result that was built although one of its parts failed."""
+
+    value: ValueT
 
 
 def compute_deadline(state: AppState, share: float = 1) -> float:
@@ -46,19 +54,18 @@ async def capture_failure(
 
 
 async def memoize_section(
-    state: AppState,
-    key: Hashable,
-    build: Callable[[], Awaitable[ResultT]],
-    is_complete: Callable[[ResultT], bool] = lambda _: True,
+    state: AppState, key: Hashable, build: Callable[[], Awaitable[ResultT | Incomplete[ResultT]]]
 ) -> ResultT:
     """Return `build()`'s result, from this process's memory if it was built recently.
 
     A stale or incomplete result is not kept, so that the next request can recover.
     """
-    result: ResultT | None = state.cache.memory.get(key)
-    if result is not None and state.cache.is_fresh(result.fetched_at):
-        return result
+    kept_result: ResultT | None = state.cache.memory.get(key)
+    if kept_result is not None and state.cache.is_fresh(kept_result.fetched_at):
+        return kept_result
     result = await build()
-    if state.cache.is_fresh(result.fetched_at) and is_complete(result):
+    if isinstance(result, Incomplete):
+        return result.value
+    if state.cache.is_fresh(result.fetched_at):
         state.cache.memory.set(key, result)
     return result

@@ -54,7 +54,7 @@ class Vehicle(ApiModel):
 
 def build_vehicle_of_year(vehicle: Vehicle, year: int) -> Vehicle:
     """Return the model in `year`, with only the hints that hold from one year to another."""
-    return Vehicle.model_construct(
+    return Vehicle(
         year=year,
         make=vehicle.make,
         model=vehicle.model,

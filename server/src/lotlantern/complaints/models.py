@@ -1,6 +1,6 @@
 from datetime import date
 
-from sqlalchemy import ARRAY, BigInteger, ForeignKey, SmallInteger, Text
+from sqlalchemy import ARRAY, BigInteger, Computed, ForeignKey, SmallInteger, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lotlantern.database import Base
@@ -26,3 +26,5 @@ class StoredComplaint(Base):
     injury_count: Mapped[int] = mapped_column(SmallInteger)
     death_count: Mapped[int] = mapped_column(SmallInteger)
     summary: Mapped[str]
+    # Folding the case at query time took two thirds of a search.
+    search_text: Mapped[str] = mapped_column(Computed('lower(summary COLLATE "C")', persisted=True))

@@ -16,6 +16,17 @@ from lotlantern.text import collapse_whitespace, convert_to_sentence_case
 
 PAGE_SIZE = 25
 
+_PAGE_COLUMNS = (
+    StoredComplaint.odi_number,
+    StoredComplaint.components,
+    StoredComplaint.summary,
+    StoredComplaint.incident_date,
+    StoredComplaint.filed_date,
+    StoredComplaint.crash,
+    StoredComplaint.fire,
+    StoredComplaint.injury_count,
+    StoredComplaint.death_count,
+)
 _SEVERITY_CONDITIONS: dict[Severity, ColumnElement[bool]] = {
     "crash": StoredComplaint.crash.is_(True),
     "fire": StoredComplaint.fire.is_(True),
@@ -26,6 +37,7 @@ _SEVERITY_CONDITIONS: dict[Severity, ColumnElement[bool]] = {
 
 @dataclass(frozen=True)
 class ComplaintPage:
+    number: int
     filtered_count: int
     complaints: list[Complaint]
 
@@ -34,7 +46,7 @@ async def read_page(
     state: AppState, summary: ComplaintSummary, parameters: ComplaintsParameters
 ) -> ComplaintPage:
     if summary.counts.total == 0:
-        return ComplaintPage(0, [])
+        return ComplaintPage(parameters.page, 0, [])
     search = collapse_whitespace(parameters.search or "")
     statement = _build_statement(bool(parameters.component), parameters.severity, bool(search))
     values = {
@@ -48,8 +60,8 @@ async def read_page(
     async with connect_without_transaction(state.engine) as connection:
         rows = (await connection.execute(statement, values)).all()
     names = tuple(f"{parameters.make} {parameters.model}".split())
-    complaints = [_build_complaint(row, names) for row in rows if row.position is not None]
-    return ComplaintPage(rows[0].filtered_count, complaints)
+    complaints = [_build_complaint(row, names) for row in rows if row.odi_number is not None]
+    return ComplaintPage(parameters.page, rows[0].filtered_count, complaints)
 
 
 @cache
@@ -71,7 +83,7 @@ def _build_statement(
     )
     is_on_page = is_in_list & (StoredComplaint.position == any_(matches.c.positions))
     return (
-        select(matches.c.filtered_count, StoredComplaint.__table__)
+        select(matches.c.filtered_count, *_PAGE_COLUMNS)
         .outerjoin_from(matches, StoredComplaint, is_on_page)
         .order_by(StoredComplaint.position)
     )
@@ -87,10 +99,9 @@ def _list_conditions(
     if severity:
         conditions.append(_SEVERITY_CONDITIONS[severity])
     if has_search:
-        # The C collation folds only ASCII, several times faster than ILIKE. strpos has no wildcard.
-        summary = func.lower(StoredComplaint.summary.collate("C"))
+        # Folded as `search_text` is. Unlike LIKE, strpos has no wildcard.
         search = func.lower(bindparam("search", type_=Text).collate("C"))
-        conditions.append(func.strpos(summary, search) > 0)
+        conditions.append(func.strpos(StoredComplaint.search_text, search) > 0)
     return conditions
 
 

@@ -1,6 +1,7 @@
+from functools import partial
 from typing import get_args
 
-from lotlantern.complaints.pages import PAGE_SIZE, read_page
+from lotlantern.complaints.pages import PAGE_SIZE, ComplaintPage, read_page
 from lotlantern.complaints.schemas import (
     ComplaintsParameters,
     ComplaintsResponse,
@@ -8,8 +9,15 @@ from lotlantern.complaints.schemas import (
     Severity,
     SeverityCounts,
 )
-from lotlantern.complaints.summary import check_may_be_incomplete, get_summary
-from lotlantern.sections import capture_failure, compute_deadline, enforce_deadline
+from lotlantern.complaints.summary import ComplaintSummary, check_may_be_incomplete, get_summary
+from lotlantern.errors import UpstreamError
+from lotlantern.sections import (
+    Incomplete,
+    capture_failure,
+    compute_deadline,
+    enforce_deadline,
+    memoize_section,
+)
 from lotlantern.state import AppState
 from lotlantern.vehicle import Vehicle
 
@@ -18,6 +26,19 @@ _ADJACENT_YEARS_SHARE_OF_DEADLINE = 0.3
 
 
 async def get_complaints(state: AppState, parameters: ComplaintsParameters) -> ComplaintsResponse:
+    # Only the opening page is memoized, so that searches cannot evict other sections.
+    if parameters.page == 1 and not (
+        parameters.component or parameters.severity or parameters.search
+    ):
+        build = partial(_build_complaints, state, parameters)
+        return await memoize_section(state, ("complaints", parameters), build)
+    result = await _build_complaints(state, parameters)
+    return result.value if isinstance(result, Incomplete) else result
+
+
+async def _build_complaints(
+    state: AppState, parameters: ComplaintsParameters
+) -> ComplaintsResponse | Incomplete[ComplaintsResponse]:
     vehicle = Vehicle(**{name: getattr(parameters, name) for name in Vehicle.model_fields})
     deadline = compute_deadline(state)
     async with enforce_deadline(state, deadline):
@@ -28,6 +49,13 @@ async def get_complaints(state: AppState, parameters: ComplaintsParameters) -> C
         min(deadline, compute_deadline(state, _ADJACENT_YEARS_SHARE_OF_DEADLINE)),
         check_may_be_incomplete(state, vehicle),
     )
+    response = _build_response(summary, page, may_be_incomplete is True)
+    return Incomplete(response) if isinstance(may_be_incomplete, UpstreamError) else response
+
+
+def _build_response(
+    summary: ComplaintSummary, page: ComplaintPage, may_be_incomplete: bool
+) -> ComplaintsResponse:
     counts = summary.counts
     return ComplaintsResponse(
         fetched_at=summary.fetched_at,
@@ -42,8 +70,8 @@ async def get_complaints(state: AppState, parameters: ComplaintsParameters) -> C
         severity_counts=SeverityCounts(
             **{severity: counts.by_severity[severity] for severity in get_args(Severity)}
         ),
-        may_be_incomplete=may_be_incomplete is True,
-        page=parameters.page,
-        has_next_page=parameters.page * PAGE_SIZE < page.filtered_count,
+        may_be_incomplete=may_be_incomplete,
+        page=page.number,
+        has_next_page=page.number * PAGE_SIZE < page.filtered_count,
         complaints=page.complaints,
     )

@@ -1,13 +1,11 @@
 import asyncio
-from dataclasses import dataclass
-from datetime import datetime
 from functools import partial
 
 from lotlantern.complaints.counts import EARLY_WINDOW_YEARS, ComplaintCounts
 from lotlantern.complaints.summary import ComplaintSummary
 from lotlantern.errors import UpstreamError
 from lotlantern.recalls.schemas import RecallsResponse
-from lotlantern.sections import compute_deadline, memoize_section
+from lotlantern.sections import Incomplete, compute_deadline, memoize_section
 from lotlantern.sources.client import use_background_priority
 from lotlantern.state import AppState
 from lotlantern.vehicle import FIRST_MODEL_YEAR, Vehicle, build_vehicle_of_year
@@ -18,27 +16,13 @@ EARLIER_YEAR_COUNT = 7
 LATER_YEAR_COUNT = 2
 
 
-@dataclass(frozen=True)
-class _Comparison:
-    response: YearsResponse
-    has_failure: bool
-
-    @property
-    def fetched_at(self) -> datetime:
-        return self.response.fetched_at
-
-
 async def get_years(state: AppState, vehicle: Vehicle) -> YearsResponse:
-    comparison = await memoize_section(
-        state,
-        ("years", vehicle),
-        partial(_compare_years, state, vehicle),
-        is_complete=lambda result: not result.has_failure,
-    )
-    return comparison.response
+    return await memoize_section(state, ("years", vehicle), partial(_build_years, state, vehicle))
 
 
-async def _compare_years(state: AppState, vehicle: Vehicle) -> _Comparison:
+async def _build_years(
+    state: AppState, vehicle: Vehicle
+) -> YearsResponse | Incomplete[YearsResponse]:
     now = state.clock()
     first_year = max(vehicle.year - EARLIER_YEAR_COUNT, FIRST_MODEL_YEAR)
     last_year = min(vehicle.year + LATER_YEAR_COUNT, now.year + 1)
@@ -56,7 +40,7 @@ async def _compare_years(state: AppState, vehicle: Vehicle) -> _Comparison:
         searched_names=sorted({name for section in sections for name in section.searched_names}),
         years=[_build_year_stat(lookup, now.year) for lookup in lookups],
     )
-    return _Comparison(response, has_failure=bool(errors))
+    return Incomplete(response) if errors else response
 
 
 async def _look_up(state: AppState, vehicle: Vehicle, year: int, deadline: float) -> YearLookup:
