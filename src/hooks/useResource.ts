@@ -17,7 +17,7 @@ export type ResourceState<Data> = { retry: () => void } & (
     }
 );
 
-export function toApiError(error: Error): ApiError {
+export function toApiError(error: unknown): ApiError {
   return error instanceof ApiError ? error : new ApiError('failed');
 }
 

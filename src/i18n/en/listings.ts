@@ -63,6 +63,8 @@ export const listings = {
     maxPrice: { name: 'Price', field: 'Maximum price', clear: 'Any price' },
     maxMileage: { name: 'Mileage', field: 'Maximum mileage', clear: 'Any mileage' },
     upTo: 'Up to {{limit}}',
+    noLimit: 'No limit',
+    distanceUnit: { us: 'mi', metric: 'km' },
     sort: 'Sort',
   },
   sort: {
@@ -96,6 +98,7 @@ export const listings = {
     openDealerPage: 'Open dealer page',
     researchVin: 'Research this VIN',
     priceCutOn: 'Price cut {{amount}} on {{date}}',
+    caveat: 'The dealer supplies the price and details. Confirm them before you go.',
     shareVin: 'VIN {{vin}}',
   },
   price: {
@@ -103,9 +106,8 @@ export const listings = {
     above: '{{amount}} above the middle price',
     equal: 'At the middle price',
     basis: 'Among {{count, number}} nearby cars of the same year and similar mileage',
-    lowest: 'Lowest',
-    middle: 'Middle',
-    highest: 'Highest',
+    thisCar: 'This car',
+    middle: 'Middle price {{amount}}',
     plotLabel:
       'This car is {{price}}. Similar cars run from {{lowest}} to {{highest}}, with {{middle}} in the middle.',
   },
@@ -113,20 +115,17 @@ export const listings = {
     scope: 'For this model year',
     partialScope: 'For this model year; may be incomplete',
     recalls: {
-      loading: 'Checking recalls…',
       failed: "Recalls didn't load",
       unmatched: 'Recalls unknown',
       none: 'No open recalls found',
     },
     complaints: {
-      loading: 'Checking complaints…',
       failed: "Complaints didn't load",
       unmatched: 'Complaints unknown',
       none: 'No complaints found',
     },
     unmatched: "We couldn't match this model",
     retry: 'Tap to try again',
-    urgent: '{{warning}} warning on some cars of this year',
   },
   gallery: {
     photo: 'Photo {{number}} of {{total}}',
@@ -139,6 +138,7 @@ export const listings = {
   },
   dealerPage: {
     loading: 'Loading the page',
+    invalidLink: "This dealer's link doesn't work.",
     openInBrowser: 'Open in browser',
     failedTitle: "The dealer's page didn't load",
     failedMessage: 'Their site may be down, or the page may have moved.',
