@@ -83,7 +83,9 @@ def serve_app(app: ASGIApp | str, host: str, port: int) -> None:
 
 def run_launcher(launch: Callable[..., None]) -> None:
     """Run `launch` as a command whose options are its parameters."""
+    cli = typer.Typer(add_completion=False, pretty_exceptions_enable=False)
+    cli.command()(launch)
     try:
-        typer.run(launch)
+        cli()
     except asyncpg.InsufficientPrivilegeError:
         sys.exit("The PostgreSQL user may not create databases. Run: ALTER ROLE <user> CREATEDB")
