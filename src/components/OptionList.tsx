@@ -23,24 +23,32 @@ export function OptionList<Value>({
 }: OptionsProps<Value>): ReactElement {
   return (
     <CardGroup role="radiogroup" aria-label={label}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.row}
-          >
-            <AppText variant={isSelected ? 'bodyStrong' : 'body'} style={styles.label}>
-              {option.label}
-            </AppText>
-            {isSelected && <Icon name="check" color="accentText" />}
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <OptionRow
+          key={String(option.value)}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </CardGroup>
+  );
+}
+
+interface OptionRowProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function OptionRow({ label, isSelected, onPress }: OptionRowProps): ReactElement {
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={onPress} style={styles.row}>
+      <AppText variant={isSelected ? 'bodyStrong' : 'body'} style={styles.label}>
+        {label}
+      </AppText>
+      {isSelected && <Icon name="check" color="accentText" />}
+    </Touchable>
   );
 }
 

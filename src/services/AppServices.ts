@@ -5,6 +5,7 @@ import type { ExternalLinks } from './device/links';
 import type { LocationProvider } from './device/location';
 import type { NetworkMonitor } from './device/network';
 import type { Sharing } from './device/sharing';
+import type { VinReader } from './scanner/VinReader';
 
 /** Everything outside the app that it depends on. The entry point hands these to `App`. */
 export interface AppServices {
@@ -15,4 +16,5 @@ export interface AppServices {
   locationProvider: LocationProvider;
   network: NetworkMonitor;
   sharing: Sharing;
+  vinReader: VinReader;
 }

@@ -7,6 +7,7 @@ import { deviceLinks } from './device/links';
 import { deviceLocationProvider } from './device/location';
 import { deviceNetworkMonitor } from './device/network';
 import { deviceSharing } from './device/sharing';
+import { deviceVinReader } from './scanner/deviceVinReader';
 
 export function createDeviceServices(): AppServices {
   return {
@@ -17,5 +18,6 @@ export function createDeviceServices(): AppServices {
     locationProvider: deviceLocationProvider,
     network: deviceNetworkMonitor,
     sharing: deviceSharing,
+    vinReader: deviceVinReader,
   };
 }

@@ -1,6 +1,7 @@
 import { createFakeApi } from './fakeApi';
 import { createFakeLocationProvider } from './fakeLocationProvider';
 import { createFakeNetwork } from './fakeNetwork';
+import { createFakeVinReader } from './fakeVinReader';
 
 /** `AppServices`, plus `api`, which controls `apiClient`. */
 export function createFakeServices(overrides = {}) {
@@ -14,6 +15,7 @@ export function createFakeServices(overrides = {}) {
     locationProvider: createFakeLocationProvider(),
     network: createFakeNetwork(),
     sharing: { shareText: jest.fn(async () => 'shared') },
+    vinReader: createFakeVinReader(),
     ...overrides,
   };
 }

@@ -1,1 +1,65 @@
-export const home = {} as const;
+export const home = {
+  wordmarkStart: 'Lot',
+  wordmarkEnd: 'Lantern',
+  free: 'Free · No account',
+  headline: 'Know the car\nbefore you go see it.',
+  disclaimer: 'Public data for research. Not a vehicle history report.',
+  scan: 'Scan VIN',
+  scanHint: 'Door jamb, dashboard or papers',
+  lookUp: 'Look up by year/make/model',
+  vin: {
+    label: 'Enter a VIN',
+    placeholder: '17 characters',
+    counter: '{{length}}/17',
+    clear: 'Clear the VIN',
+    submit: 'Check this car',
+    useCorrection: 'Use {{vin}}',
+    checkDigitMatch: 'Check digit matches',
+    checkDigitMismatch: "Check digit doesn't match—verify VIN",
+  },
+  errors: {
+    empty: "Type or paste the car's 17-character VIN.",
+    wrongLength: 'A VIN has 17 characters. This one has {{length}}.',
+    forbiddenLetter: 'A VIN never contains the letter {{character}}. It is probably a {{digit}}.',
+    invalidCharacter: 'A VIN has only letters and numbers. Remove the “{{character}}”.',
+  },
+  paste: {
+    action: 'Paste',
+    nothingCopied: 'Nothing to paste. Copy a VIN, an ad or its link first.',
+    noVin: "There's no VIN in what you pasted. Copy the VIN or the ad's text.",
+    tooLong: "That's too much text to search. Copy just the part with the VIN.",
+    failed: "Couldn't read what you copied. Paste into the field instead.",
+    choose: 'Which VIN?',
+    chooseHint: 'We found {{count}} VINs. Choose the one to check.',
+  },
+  scannerNotices: {
+    no_recognizer: "Scanning isn't available here. Type or paste the VIN instead.",
+    no_camera: "The camera isn't available. Type or paste the VIN instead.",
+  },
+  locations: {
+    open: 'Where is it?',
+    title: 'Where to find the VIN',
+    drawing: "The driver's side of a car and its papers, with the three places marked",
+    dashboard: {
+      title: 'Dashboard',
+      description: "On the driver's side, at the base of the windshield. Read it from outside.",
+    },
+    doorJamb: {
+      title: "Driver's door jamb",
+      description: 'Open the door and look for a label with a barcode.',
+    },
+    papers: {
+      title: 'Papers',
+      description: 'On the title, registration or insurance card. Most ads list it too.',
+    },
+    done: 'Got it',
+  },
+  recent: {
+    title: 'Recent lookups',
+    emptyTitle: 'No lookups yet',
+    emptyMessage: 'The last 10 cars you check will be here.',
+    pending: 'Pending',
+    pendingOffline: "Loads when you're back online",
+    pendingOnline: 'Tap to load',
+  },
+} as const;
