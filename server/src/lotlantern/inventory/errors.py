@@ -18,6 +18,9 @@ class UnauthorizedError(InventoryError):
     status_code = 401
     code = "unauthorized"
 
+    def build_headers(self) -> dict[str, str]:
+        return {"WWW-Authenticate": "Bearer"}
+
 
 class UnknownDealerError(InventoryError):
     status_code = 404

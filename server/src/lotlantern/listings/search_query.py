@@ -10,10 +10,12 @@ from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
+    CTE,
     ColumnElement,
     Double,
     Integer,
     Select,
+    Subquery,
     Text,
     Uuid,
     any_,
@@ -57,48 +59,56 @@ def select_page(matches: Matches, sort: ListingSort) -> Select[UUID]:
     return matches.with_only_columns(columns.id).order_by(*order).offset(_OFFSET).limit(PAGE_SIZE)
 
 
-def select_count(matches: Matches) -> Select[int]:
-    return matches.with_only_columns(func.count(), maintain_column_froms=True)
-
-
 def build_model_search(filters: list[ColumnElement[bool]], sort: ListingSort) -> Search:
     """Read the model's listings in the bounding box, which are few, from ix_listings_model."""
     location = (ListingRow.lat, ListingRow.lng)
-    matches = select(
+    matches = (
         select(*_MATCH_COLUMNS, build_distance(ORIGIN, location).label("distance"))
         .where(is_within_radius(ORIGIN, location, _RADIUS), *filters)
         .where(is_dealer_current(ListingRow.dealer_id))
         .cte("matches")
     )
-    return select_count(matches), select_page(matches, sort)
+    return select(func.count()).select_from(matches), select_page(select(matches), sort)
 
 
-def build_area_search(filters: list[ColumnElement[bool]], sort: ListingSort) -> Search:
-    """Compute distances per dealer, then read each dealer's listings from ix_listings_dealer."""
+def select_nearby_dealers(filters: list[ColumnElement[bool]]) -> CTE:
+    """Select each dealer's distance and its number of matches, which is stored if unfiltered."""
     location = (DealerRow.lat, DealerRow.lng)
-    nearby = (
+    filtered_count = select(func.count()).where(ListingRow.dealer_id == DealerRow.id, *filters)
+    match_count = filtered_count.scalar_subquery() if filters else DealerRow.listing_count
+    return (
         select(
-            DealerRow.id,
-            DealerRow.listing_count,
+            DealerRow.id.label("dealer_id"),
             build_distance(ORIGIN, location).label("distance"),
+            match_count.label("match_count"),
         )
         .where(is_within_radius(ORIGIN, location, _RADIUS), DealerRow.imported_at >= EXPIRY_CUTOFF)
         .cte("nearby")
     )
-    # Sorted dealers let PostgreSQL stop reading listings once a page by distance is full.
-    dealers = select(nearby).order_by(nearby.c.distance, nearby.c.id).subquery("sorted_dealers")
-    # OFFSET 0 keeps the subquery lateral. The planner would otherwise hash-join all listings.
+
+
+def select_nearest_dealers(nearby: CTE) -> Subquery:
+    """Select only as many dealers, nearest first, as reach the end of the page."""
+    running_count = func.sum(nearby.c.match_count).over(
+        order_by=(nearby.c.distance, nearby.c.dealer_id)
+    )
+    ranked = select(nearby, (running_count - nearby.c.match_count).label("start")).subquery()
+    return select(ranked).where(ranked.c.start < _OFFSET + PAGE_SIZE).subquery("nearest")
+
+
+def build_area_search(filters: list[ColumnElement[bool]], sort: ListingSort) -> Search:
+    """Compute distances per dealer, then read each dealer's listings from ix_listings_dealer."""
+    nearby = select_nearby_dealers(filters)
+    dealers = select_nearest_dealers(nearby) if sort == "distance" else nearby
+    # OFFSET 0 keeps the subquery lateral. The planner might otherwise hash-join all listings.
     listings = (
-        select(ListingRow.id, ListingRow.price, ListingRow.mileage)
-        .where(ListingRow.dealer_id == dealers.c.id, *filters)
+        select(*_MATCH_COLUMNS)
+        .where(ListingRow.dealer_id == dealers.c.dealer_id, *filters)
         .offset(literal_column("0"))
         .lateral("dealer_listings")
     )
-    matches = select(listings, dealers.c.id.label("dealer_id"), dealers.c.distance).select_from(
-        dealers.join(listings, true())
-    )
-    unfiltered_count = select(func.coalesce(func.sum(nearby.c.listing_count), 0))
-    return select_count(matches) if filters else unfiltered_count, select_page(matches, sort)
+    matches = select(listings, dealers.c.distance).select_from(dealers.join(listings, true()))
+    return select(func.coalesce(func.sum(nearby.c.match_count), 0)), select_page(matches, sort)
 
 
 @cache

@@ -8,14 +8,13 @@ from pydantic import HttpUrl, TypeAdapter, ValidationError
 
 from lotlantern.inventory.feed.columns import Column
 from lotlantern.inventory.feed.numbers import parse_mileage, parse_number, parse_price
-from lotlantern.inventory.feed.table import Record, read_records
+from lotlantern.inventory.feed.table import VIN_PATTERN, Record, read_records
 from lotlantern.inventory.models import MAX_PHOTOS_PER_LISTING, MIN_MODEL_YEAR, get_max_model_year
 from lotlantern.inventory.schemas import BadRow
 
 MAX_NAME_LENGTH = 80
 MAX_TRIM_LENGTH = 200
 
-_VIN = re.compile(r"[A-HJ-NPR-Z0-9]{17}")
 # A comma or semicolon ends a URL only if another URL follows it.
 _PHOTO_URL = re.compile(r"https?://(?:[^\s\"'|<>,;]+|[,;](?![\s,;]*(?:https?://|$)))+", re.I)
 _HTTP_URL = TypeAdapter(HttpUrl)
@@ -70,7 +69,7 @@ def is_sold_car(record: Record) -> bool:
 
 def find_vin(record: Record) -> str | None:
     vin = re.sub(r"[ -]", "", record.get_value(Column.VIN)).upper()
-    return vin if _VIN.fullmatch(vin) else None
+    return vin if VIN_PATTERN.fullmatch(vin) else None
 
 
 def read_year(record: Record) -> int:

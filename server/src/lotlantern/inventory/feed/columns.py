@@ -47,7 +47,7 @@ HEADER_ALIASES = {
         kilometers kilometres km kms mileagekm mileagekms odometerkm odometerkms
         mileagekilometers odometerkilometers
     """,
-    Column.MILEAGE_UNIT: "mileageunit mileageunits odometerunit odometerunits odometertype",
+    Column.MILEAGE_UNIT: "mileageunit mileageunits odometerunit odometerunits",
     Column.CONDITION: """
         newused usednew neworused newusedflag newusedindicator nu condition type inventorytype
         invtype stocktype listingtype saletype stateofvehicle

@@ -2,10 +2,9 @@
 
 import csv
 import io
-from collections import Counter
-from collections.abc import Iterator
+import re
+import statistics
 from dataclasses import dataclass
-from itertools import islice
 
 import charset_normalizer
 
@@ -15,9 +14,18 @@ from lotlantern.inventory.feed.columns import Column, ColumnIndexes, map_columns
 MAX_FEED_BYTES = 100_000_000
 MAX_ROW_COUNT = 100_000
 MAX_HEADER_LINE = 50
-MAX_HEADER_LENGTH = 20_000
+MAX_LINE_PREFIX = 20_000
+VIN_PATTERN = re.compile(r"[A-HJ-NPR-Z0-9]{17}")
 DELIMITERS = ",\t|;"
 REQUIRED_COLUMNS = (Column.YEAR, Column.MAKE, Column.MODEL, Column.PRICE, Column.MILEAGE)
+
+
+@dataclass(frozen=True)
+class Header:
+    line: int
+    delimiter: str
+    cells: list[str]
+    column_indexes: ColumnIndexes
 
 
 @dataclass(frozen=True)
@@ -61,80 +69,92 @@ def decode_feed(data: bytes) -> str:
     return str(match)
 
 
-def find_header(lines: Iterator[str]) -> tuple[int, str, list[str]]:
-    """Consume `lines` up to the first with a VIN column. Return its number, delimiter and cells.
+def split_line(line: str, delimiter: str) -> list[str]:
+    return next(csv.reader([line[:MAX_LINE_PREFIX]], delimiter=delimiter, skipinitialspace=True))
+
+
+def find_header(lines: list[str]) -> Header:
+    """Return the first line with a VIN column. Titles may precede it.
 
     The header alone decides the delimiter, since photo lists put more pipes or commas in a row
     than the delimiter does.
     """
-    for line_number, line in enumerate(islice(lines, MAX_HEADER_LINE), start=1):
+    for line_number, line in enumerate(lines[:MAX_HEADER_LINE], start=1):
         for delimiter in DELIMITERS:
-            headers = next(
-                csv.reader([line[:MAX_HEADER_LENGTH]], delimiter=delimiter, skipinitialspace=True)
-            )
-            column_indexes = map_columns(headers)
+            cells = split_line(line, delimiter)
+            column_indexes = map_columns(cells)
             if Column.VIN in column_indexes and len(column_indexes) > 1:
-                return line_number, delimiter, headers
+                return Header(line_number, delimiter, cells, column_indexes)
     raise InvalidFeedError(
         f"None of the first {MAX_HEADER_LINE} lines is a header with a VIN column. "
         "The file must be comma-, tab-, pipe- or semicolon-delimited, with a header row."
     )
 
 
-def check_required_columns(column_indexes: ColumnIndexes, header_line: int) -> None:
+def check_required_columns(header: Header) -> None:
     present = {
-        Column.MILEAGE if column is Column.KILOMETERS else column for column in column_indexes
+        Column.MILEAGE if column is Column.KILOMETERS else column
+        for column in header.column_indexes
     }
     if missing := [column for column in REQUIRED_COLUMNS if column not in present]:
         names = ", ".join(repr(column.title()) for column in missing)
         raise InvalidFeedError(
-            f"The header on line {header_line} has no recognized column for {names}. "
+            f"The header on line {header.line} has no recognized column for {names}. "
             "Rename the column, or add an empty one if the feed has no such value."
         )
 
 
-def split_rows(
-    lines: Iterator[str], delimiter: str, header_line: int
-) -> list[tuple[int, list[str]]]:
-    """Return the non-blank rows, each with the number of its first line."""
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
-    rows: list[tuple[int, list[str]]] = []
-    line = header_line + 1
+def check_continuation_lines(lines: list[str], header: Header) -> None:
+    """A quoted field may span `lines`, but one that holds another car's row was never closed."""
+    for line in lines:
+        values = select_values(split_line(line, header.delimiter), header.column_indexes)
+        if any(map(VIN_PATTERN.fullmatch, values[Column.VIN])) and values[Column.YEAR]:
+            raise csv.Error("a quoted field runs into the next row")
+
+
+def split_rows(lines: list[str], header: Header) -> dict[int, list[str]]:
+    """Return the cells of each non-blank row, by the number of its first line."""
+    reader = csv.reader(lines[header.line :], delimiter=header.delimiter, skipinitialspace=True)
+    rows: dict[int, list[str]] = {}
+    first_line = header.line + 1
     try:
         for cells in reader:
-            if any(map(str.strip, cells)):
-                rows.append((line, cells))
+            last_line = header.line + reader.line_num
+            check_continuation_lines(lines[first_line:last_line], header)
+            if any(map(str.strip, cells)) and cells != header.cells:
+                rows[first_line] = cells
             if len(rows) > MAX_ROW_COUNT:
                 raise InvalidFeedError(f"The file is over the limit of {MAX_ROW_COUNT:,} rows.")
-            line = header_line + reader.line_num + 1
+            first_line = last_line + 1
     except csv.Error as error:
-        raise InvalidFeedError(f"Line {line}: {error}. Check for an unclosed quote.") from error
+        message = f"Line {first_line}: {error}. Check for an unclosed quote."
+        raise InvalidFeedError(message) from error
     return rows
+
+
+def find_width_error(cells: list[str], header: Header, usual_width: int) -> str | None:
+    """Some exporters end every row, or only the header, with a delimiter."""
+    header_width = len(header.cells)
+    has_extra_values = any(map(str.strip, cells[header_width:]))
+    if len(cells) in (header_width, usual_width) and not has_extra_values:
+        return None
+    return f"the row has {len(cells)} fields and the header has {header_width}"
 
 
 def read_records(data: bytes) -> list[Record]:
     text = decode_feed(data)
     if not text.strip():
         return []
-    lines = io.StringIO(text, newline="")
-    header_line, delimiter, headers = find_header(lines)
-    column_indexes = map_columns(headers)
-    check_required_columns(column_indexes, header_line)
-    rows = [row for row in split_rows(lines, delimiter, header_line) if row[1] != headers]
-    usual_width = Counter(len(cells) for _, cells in rows).most_common(1)[0][0] if rows else 0
+    lines = io.StringIO(text, newline="").readlines()
+    header = find_header(lines)
+    check_required_columns(header)
+    rows = split_rows(lines, header)
+    usual_width = statistics.mode(map(len, rows.values())) if rows else 0
     return [
         Record(
             line,
-            select_values(cells, column_indexes),
-            check_width(cells, len(headers), usual_width),
+            select_values(cells, header.column_indexes),
+            find_width_error(cells, header, usual_width),
         )
-        for line, cells in rows
+        for line, cells in rows.items()
     ]
-
-
-def check_width(cells: list[str], header_width: int, usual_width: int) -> str | None:
-    if len(cells) == header_width:
-        return None
-    if len(cells) == usual_width and not any(map(str.strip, cells[header_width:])):
-        return None
-    return f"the row has {len(cells)} fields and the header has {header_width}"
