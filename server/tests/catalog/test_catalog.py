@@ -76,6 +76,10 @@ async def test_next_year_is_filled_from_earlier_lists(get_models):
     assert models == ["Bronco"]
 
 
+async def test_model_that_no_source_lists_for_the_year_is_not_offered(get_models):
+    assert await get_models("Ford", [], ["Bronco 4WD"], year=2028, epa_year=2027) == []
+
+
 async def test_trims_are_the_fuel_options(client, upstream):
     upstream.add_epa_vehicles(2017, "Honda", [build_epa_vehicle("7", "Fit")])
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.factories import build_rating
+from tests.factories import build_epa_vehicle, build_rating
 
 MAZDA6 = {"year": 2021, "make": "Mazda", "model": "Mazda6"}
 OTHER_MODEL = (2021, "MAZDA", "CX-5")
@@ -37,6 +37,13 @@ async def test_listed_model_with_recalls_in_other_years_is_empty(
 ):
     await index_recall_names(OTHER_MODEL, (2018, "MAZDA", "MAZDA6"))
     upstream.add_product_models(2021, "MAZDA", ["MAZDA6"])
+
+    assert await get_outcome(client) == "empty"
+
+
+async def test_model_that_only_epa_lists_is_empty(client, upstream, index_recall_names):
+    await index_recall_names((2018, "MAZDA", "MAZDA6"))
+    upstream.add_epa_vehicles(2021, "Mazda", [build_epa_vehicle(model="6")])
 
     assert await get_outcome(client) == "empty"
 

@@ -3,6 +3,7 @@
 import asyncio
 from functools import partial
 
+from lotlantern.cache.resource import Fetched
 from lotlantern.catalog.schemas import (
     CatalogMakesResponse,
     CatalogModelsResponse,
@@ -10,6 +11,7 @@ from lotlantern.catalog.schemas import (
     CatalogYearsResponse,
 )
 from lotlantern.catalog.source_names import (
+    SourceNames,
     get_oldest_time,
     list_epa_makes,
     list_epa_names,
@@ -99,15 +101,23 @@ async def _build_models(state: AppState, year: int, make: str) -> CatalogModelsR
         for vehicle in vehicles
         for name in await list_recall_names(state, vehicle.year, list_source_makes(vehicle))
     ]
-    list_functions = (list_vpic_names, list_epa_names, list_rating_names)
-    name_lists = await asyncio.gather(
-        *(list_names(state, vehicle) for list_names in list_functions for vehicle in vehicles)
+    vpic_names, *tested_lists = await asyncio.gather(
+        list_vpic_names(state, vehicles[-1]),
+        *(_list_tested_names(state, vehicle) for vehicle in vehicles),
     )
-    vpic_lists, tested_lists = name_lists[: len(vehicles)], name_lists[len(vehicles) :]
-    newest_vpic_names = next((names.value for names in reversed(vpic_lists) if names.value), [])
-    vpic_models = [model for name_make, model in newest_vpic_names if name_make == make.upper()]
-    tested_names = [name for names in tested_lists for name in names.value]
+    vpic_models = [model for name_make, model in vpic_names.value if name_make == make.upper()]
+    # Earlier years only confirm what vPIC lists. Every choice is known to a source in `year`.
+    evidence_lists = tested_lists if vpic_models else tested_lists[-1:]
+    tested_names = [name for names in evidence_lists for name in names.value]
     return CatalogModelsResponse(
         models=list_model_choices(year, make, vpic_models, tested_names, recall_names),
-        fetched_at=get_oldest_time(state, name_lists),
+        fetched_at=get_oldest_time(state, [vpic_names, *tested_lists]),
     )
+
+
+async def _list_tested_names(state: AppState, vehicle: Vehicle) -> SourceNames:
+    epa_names, rating_names = await asyncio.gather(
+        list_epa_names(state, vehicle), list_rating_names(state, vehicle)
+    )
+    oldest_time = get_oldest_time(state, [epa_names, rating_names])
+    return Fetched(epa_names.value + rating_names.value, oldest_time)

@@ -6,6 +6,7 @@ from lotlantern.cache.resource import Fetched
 from lotlantern.cache.resources import RATING, RATING_VARIANTS
 from lotlantern.catalog.source_names import (
     get_oldest_time,
+    list_epa_names,
     list_product_names,
     list_rating_names,
     list_vpic_names,
@@ -63,5 +64,7 @@ async def _check_model_listed(state: AppState, vehicle: Vehicle) -> Fetched[bool
     name_lists = await asyncio.gather(
         list_product_names(state, vehicle), list_vpic_names(state, vehicle)
     )
-    is_listed = any(match_names(vehicle, names.value) for names in name_lists)
-    return Fetched(is_listed, get_oldest_time(state, name_lists))
+    if any(match_names(vehicle, names.value) for names in name_lists):
+        return Fetched(True, get_oldest_time(state, name_lists))
+    epa_names = await list_epa_names(state, vehicle)
+    return Fetched(bool(match_names(vehicle, epa_names.value)), epa_names.fetched_at)
