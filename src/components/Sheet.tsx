@@ -29,6 +29,8 @@ interface SheetProps {
   onClose: () => void;
   /** If false, swipes and presses outside do nothing, so that typed text is not lost by accident. */
   isDismissible?: boolean;
+  /** Leaves the screen undimmed, for a dismissible sheet that the shopper compares with it. */
+  isBackdropClear?: boolean;
   children: ReactNode;
 }
 
@@ -38,11 +40,13 @@ export function Sheet({
   title,
   onClose,
   isDismissible = true,
+  isBackdropClear,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const closingBackdrop = isBackdropClear ? ClearBackdrop : ClosingBackdrop;
   const isPresentedRef = useRef(false);
   const handleBackPress = useEffectEvent(() => {
     onClose();
@@ -79,7 +83,7 @@ export function Sheet({
       enablePanDownToClose={isDismissible}
       topInset={insets.top + spacing.lg}
       keyboardBlurBehavior="restore"
-      backdropComponent={isDismissible ? ClosingBackdrop : StaticBackdrop}
+      backdropComponent={isDismissible ? closingBackdrop : StaticBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       // By default the whole sheet is one "adjustable" element, which hides its controls.
@@ -123,6 +127,10 @@ const backdropProps = {
 
 function ClosingBackdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} {...backdropProps} />;
+}
+
+function ClearBackdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} {...backdropProps} opacity={0.05} />;
 }
 
 function StaticBackdrop(props: BottomSheetBackdropProps) {
