@@ -52,11 +52,21 @@ async def test_radius_is_a_circle_capped_at_250_miles(state, client, model, radi
     assert (await search(client, radius=radius, **model))["totalCount"] == total_count
 
 
-@pytest.mark.parametrize("origin", [{"lat": 90, "lng": 180}, {"lat": -90, "lng": -180}])
-async def test_search_at_a_pole_is_empty(state, client, origin):
+@pytest.mark.parametrize(
+    "parameters",
+    [
+        {"lat": 90, "lng": 180},
+        {"lat": -90, "lng": -180},
+        {"lat": 5e-324, "lng": 5e-324},
+        {"radius": 5e-324},
+        {"make": "-", "model": "%"},
+    ],
+    ids=str,
+)
+async def test_search_with_extreme_values_is_empty(state, client, parameters):
     await import_cars(state, [build_car()])
 
-    assert await search(client, **origin, radius=250) == {
+    assert await search(client, **parameters) == {
         "listings": [],
         "totalCount": 0,
         "page": 1,

@@ -1,5 +1,6 @@
 """Makes a dealer's listings equal to a feed, inside the caller's transaction."""
 
+import asyncio
 from datetime import datetime
 from uuid import UUID
 
@@ -55,6 +56,19 @@ def build_listing_values(
     }
 
 
+def build_changed_rows(
+    dealer: DealerRow,
+    cars: dict[UUID, FeedCar],
+    current: dict[UUID, RowMapping],
+    imported_at: datetime,
+) -> dict[UUID, ListingValues]:
+    rows = {
+        listing_id: build_listing_values(dealer, car, current.get(listing_id), imported_at)
+        for listing_id, car in cars.items()
+    }
+    return {key: values for key, values in rows.items() if values != dict(current.get(key, {}))}
+
+
 async def delete_listings(connection: AsyncConnection, listing_ids: set[UUID]) -> set[int]:
     """Delete the listings, and return the ids of the dealers that had any of them."""
     return set(
@@ -93,12 +107,7 @@ async def apply_snapshot(
     result = await connection.execute(select(ListingRow).where(ListingRow.dealer_id == dealer.id))
     current = {row["id"]: row for row in result.mappings()}
     cars = {build_listing_id(car.vin): car for car in feed.cars}
-    changed_rows = {
-        listing_id: values
-        for listing_id, car in cars.items()
-        if (values := build_listing_values(dealer, car, current.get(listing_id), imported_at))
-        != dict(current.get(listing_id, {}))
-    }
+    changed_rows = await asyncio.to_thread(build_changed_rows, dealer, cars, current, imported_at)
     added_ids = cars.keys() - current.keys()
     absent_ids = current.keys() - cars.keys()
     # A bad row shows that its car is still for sale, but does not confirm the previous price.

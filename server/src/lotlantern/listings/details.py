@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lotlantern.inventory.models import EXPIRY_CUTOFF, DealerRow, ListingRow, PhotoRow
 from lotlantern.inventory.photos.storage import build_photo_url
-from lotlantern.listings.geography import ORIGIN, build_distance
+from lotlantern.listings.geography import ORIGIN, build_distance, build_origin_parameters
 from lotlantern.listings.price_context import build_comparable_prices, compute_price_context
 from lotlantern.listings.schemas import Listing, PriceCut
 
@@ -45,7 +45,7 @@ async def load_details(
 ) -> list[RowMapping]:
     """Return the rows in the order of `listing_ids`, without delisted and expired listings."""
     result = await connection.execute(
-        _DETAILS, {"ids": listing_ids, "now": now, "lat": lat, "lng": lng}
+        _DETAILS, {"ids": listing_ids, "now": now, **build_origin_parameters(lat, lng)}
     )
     rows = {row["id"]: row for row in result.mappings()}
     return [rows[listing_id] for listing_id in listing_ids if listing_id in rows]

@@ -15,6 +15,11 @@ Point = tuple[Degrees, Degrees]
 ORIGIN = (bindparam("lat", type_=Double), bindparam("lng", type_=Double))
 
 
+def build_origin_parameters(lat: float | None, lng: float | None) -> dict[str, float | None]:
+    """Round the coordinates, because PostgreSQL raises an underflow error on tiny numbers."""
+    return {"lat": lat and round(lat, 6), "lng": lng and round(lng, 6)}
+
+
 def build_distance(origin: Point, target: Point) -> ColumnElement[float]:
     """Return the haversine distance in miles."""
     (origin_lat, origin_lng), (target_lat, target_lng) = origin, target

@@ -6,6 +6,7 @@ from lotlantern.database import connect_without_transaction
 from lotlantern.errors import NotFoundError
 from lotlantern.inventory.models import MIN_MODEL_YEAR, get_max_model_year
 from lotlantern.listings.details import build_listing, load_details
+from lotlantern.listings.geography import build_origin_parameters
 from lotlantern.listings.makes import load_listed_makes
 from lotlantern.listings.price_context import sample_prices
 from lotlantern.listings.schemas import (
@@ -63,10 +64,9 @@ async def find_listings(state: AppState, parameters: ListingsParameters) -> List
             build_search_statement(tuple(filters), parameters.sort),
             {
                 "now": state.clock(),
-                "lat": parameters.lat,
-                "lng": parameters.lng,
-                "radius": min(parameters.radius, MAX_RADIUS_MILES),
+                "radius": round(min(parameters.radius, MAX_RADIUS_MILES), 6),
                 "offset": (parameters.page - 1) * PAGE_SIZE,
+                **build_origin_parameters(parameters.lat, parameters.lng),
                 **filters,
             },
         )

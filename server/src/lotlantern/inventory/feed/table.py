@@ -135,8 +135,8 @@ def split_rows(lines: list[str], header: Header) -> dict[int, list[str]]:
 def find_width_error(cells: list[str], header: Header, usual_width: int) -> str | None:
     """Some exporters end every row, or only the header, with a delimiter."""
     header_width = len(header.cells)
-    has_extra_values = any(map(str.strip, cells[header_width:]))
-    if len(cells) in (header_width, usual_width) and not has_extra_values:
+    unpaired_cells = cells[header_width:] + header.cells[len(cells) :]
+    if len(cells) in (header_width, usual_width) and not any(map(str.strip, unpaired_cells)):
         return None
     return f"the row has {len(cells)} fields and the header has {header_width}"
 
