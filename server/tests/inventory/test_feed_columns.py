@@ -17,6 +17,8 @@ LAYOUTS = {
     "Mileage,Image URL,listing_url",
     "CarGurus": "VIN,Year,Make,Model,Series Detail,Price,Mileage,Photo URLs,Link",
     "DealerSocket": "VIN,Year,Make,Model,Trim,RetailPrice,Mileage,ImageURLs,Detail URL",
+    "AutoManager": "VIN,Year,Make,Model,Style,InternetPrice,Mileage,PhotoURLs,Details Link",
+    "Dealer24x7": "VIN,Year,Make,Model,Trim,RegularPrice,Mileage,Images,Vehicle URL",
     "Google": "vin,year,brand,model,trim,price,mileage,image_link,link",
     "Meta": "vin,year,make,model,trim,price,mileage.value,image[0].url,url",
     "spreadsheet": "VIN #,Model Year,Make,Model,Trim,Asking Price (USD),Odometer (mi),Photo 1,URL",
@@ -81,11 +83,18 @@ def test_new_cars_are_skipped(header, value, new_car_count):
     assert (feed.new_car_count, len(feed.cars)) == (new_car_count, 1 - new_car_count)
 
 
-@pytest.mark.parametrize("columns", [{"availability": "NOT_AVAILABLE"}, {"Sold": "Yes"}])
+@pytest.mark.parametrize(
+    "columns", [{"availability": "NOT_AVAILABLE"}, {"Sold": "Yes"}, {"Sale Date": "3/9/2026"}]
+)
 def test_sold_cars_are_skipped(columns):
     feed = read_feed(build_feed([build_car(**columns)]))
 
     assert (feed.sold_car_count, feed.cars) == (1, [])
+
+
+@pytest.mark.parametrize("sale_date", ["", "00/00/0000", "1900-01-01", "1899-12-30"])
+def test_placeholder_sale_date_does_not_mean_sold(sale_date):
+    assert read_one_car(**{"Sale Date": sale_date}).vin == VIN
 
 
 @pytest.mark.parametrize(

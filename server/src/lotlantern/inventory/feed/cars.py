@@ -17,6 +17,8 @@ MAX_TRIM_LENGTH = 200
 
 # A comma or semicolon ends a URL only if another URL follows it.
 _PHOTO_URL = re.compile(r"https?://(?:[^\s\"'|<>,;]+|[,;](?![\s,;]*(?:https?://|$)))+", re.I)
+# Exports write "no date" as blank, zeros, or a day of 1899, 1900 or 1970.
+_RECENT_DATE = re.compile(r"20[0-9]{2}|^[0-9]{1,2}/[0-9]{1,2}/[1-5][0-9]$")
 _HTTP_URL = TypeAdapter(HttpUrl)
 _TRUE_VALUES = {"y", "yes", "t", "true", "1", "x"}
 _FALSE_VALUES = {"n", "no", "f", "false", "0"}
@@ -62,8 +64,10 @@ def is_new_car(record: Record) -> bool:
 
 
 def is_sold_car(record: Record) -> bool:
-    return has_value(record, Column.AVAILABILITY, _SOLD_VALUES) or has_value(
-        record, Column.IS_SOLD, _TRUE_VALUES
+    return (
+        has_value(record, Column.AVAILABILITY, _SOLD_VALUES)
+        or has_value(record, Column.IS_SOLD, _TRUE_VALUES)
+        or _RECENT_DATE.search(record.get_value(Column.SALE_DATE)) is not None
     )
 
 

@@ -20,6 +20,7 @@ class Column(StrEnum):
     IS_USED = "is used"
     AVAILABILITY = "availability"
     IS_SOLD = "is sold"
+    SALE_DATE = "sale date"
     PHOTOS = "photos"
     URL = "URL"
 
@@ -28,15 +29,16 @@ class Column(StrEnum):
 # a value wins, so the advertised price precedes the sticker price.
 HEADER_ALIASES = {
     Column.VIN: "vin vinnumber vinno vinnum vincode fullvin identificationnumber",
-    Column.YEAR: "year modelyear yr caryear",
+    Column.YEAR: "year modelyear modelyr yr caryear",
     Column.MAKE: "make makename brand manufacturer carmake",
     Column.MODEL: "model modelname carmodel",
-    Column.TRIM: "trim trimlevel trimname series seriesdetail submodel",
+    Column.TRIM: "trim trimlevel trimname series seriesdetail submodel style",
     Column.PRICE: """
         internetprice internetspecial internetspecialprice webprice websiteprice onlineprice eprice
-        advertisedprice specialprice saleprice salesprice sellingprice sellprice ourprice price
-        priceamount pricevalue currentprice askingprice askprice asking listingprice cashprice
-        listprice lotprice retailprice retail
+        advertisedprice specialprice discountprice discountedprice saleprice salesprice
+        sellingprice sellprice ourprice finalprice price priceamount pricevalue currentprice
+        askingprice askprice asking listingprice listedprice cashprice listprice lotprice
+        regularprice retailprice retail
     """,
     Column.CURRENCY: "currency currencycode pricecurrency",
     Column.MILEAGE: """
@@ -56,13 +58,14 @@ HEADER_ALIASES = {
     Column.IS_USED: "isused used usedflag",
     Column.AVAILABILITY: "availability status inventorystatus stockstatus listingstatus",
     Column.IS_SOLD: "issold sold",
+    Column.SALE_DATE: "saledate solddate datesold",
     Column.PHOTOS: """
         imagelink mainimage mainimageurl mainphoto mainphotourl primaryimage primaryimageurl
         primaryphoto primaryphotourl photourllist photourls photourl photolinks photolist photos
         photo imageurllist imageurls imageurl imagelinks imagelist imagesurl images image imgurls
         imgurl pictureurls pictureurl picturelist pictures picture gallery galleryurls
         additionalimagelink additionalimagelinks additionalimages additionalimageurls
-        additionalphotos
+        additionalphotos defaultimageurl carimageurl photourlslist mediaurls
     """,
     Column.URL: """
         vdpurl vdplink vdp detaillink detailslink detailurl detailsurl detailpageurl
