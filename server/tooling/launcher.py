@@ -12,6 +12,7 @@ from typing import Annotated
 import asyncpg
 import typer
 import uvicorn
+from sqlalchemy.exc import ProgrammingError
 from starlette.types import ASGIApp
 
 from tooling.databases import execute_on_server
@@ -89,3 +90,9 @@ def run_launcher(launch: Callable[..., None]) -> None:
         cli()
     except asyncpg.InsufficientPrivilegeError:
         sys.exit("The PostgreSQL user may not create databases. Run: ALTER ROLE <user> CREATEDB")
+    except ProgrammingError as error:
+        if getattr(error.orig, "sqlstate", None) != asyncpg.InsufficientPrivilegeError.sqlstate:
+            raise
+        sys.exit(
+            "The PostgreSQL user may not create tables. Name its own database in DATABASE_URL."
+        )

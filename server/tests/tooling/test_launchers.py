@@ -8,6 +8,7 @@ import sys
 import asyncpg
 import httpx
 import pytest
+from sqlalchemy.exc import ProgrammingError
 
 from tooling import launcher
 from tooling.databases import SERVER_DIRECTORY, build_database_url, get_server_url
@@ -111,3 +112,20 @@ def test_temporary_database_and_photos_are_dropped_on_sigterm(tmp_path):
     assert server.process.returncode == 0
     assert database_name not in asyncio.run(list_database_names())
     assert list(tmp_path.iterdir()) == []
+
+
+@pytest.mark.parametrize(
+    ("error", "expected"),
+    [
+        (asyncpg.InsufficientPrivilegeError(), "may not create databases"),
+        (ProgrammingError("", None, asyncpg.InsufficientPrivilegeError()), "may not create tables"),
+    ],
+)
+def test_missing_privilege_is_named(monkeypatch, error, expected):
+    monkeypatch.setattr(sys, "argv", ["launcher"])
+
+    def launch():
+        raise error
+
+    with pytest.raises(SystemExit, match=expected):
+        launcher.run_launcher(launch)
