@@ -6,9 +6,11 @@ from functools import lru_cache, partial
 from typing import Any, ClassVar
 
 import asyncpg
-from sqlalchemy import DateTime, FromClause, MetaData, Text
+from sqlalchemy import DateTime, FromClause, MetaData, Text, event
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from lotlantern.errors import DatabaseUnavailableError
 
@@ -30,15 +32,22 @@ class Base(DeclarativeBase):
 
 def create_engine(database_url: str) -> AsyncEngine:
     # asyncpg parses database_url itself, because SQLAlchemy's dialect rejects `?sslmode=`.
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         async_creator=partial(_open_connection, database_url),
         hide_parameters=True,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=CONNECT_TIMEOUT_SECONDS,
-        pool_pre_ping=True,
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
+
+
+def _reject_closed_connection(_: object, entry: ConnectionPoolEntry, __: object) -> None:
+    """Make the pool reconnect after a restart. `pool_pre_ping` would add three round trips."""
+    if entry.driver_connection is None or entry.driver_connection.is_closed():
+        raise DisconnectionError
 
 
 async def _open_connection(database_url: str) -> "asyncpg.Connection[asyncpg.Record]":

@@ -13,8 +13,8 @@ from lotlantern.cache.resources import SOURCE_RESOURCES
 from lotlantern.complaints.lists import COMPLAINT_LIST
 from lotlantern.inventory.expiry import expire_listings
 from lotlantern.jobs import Job, run_job_if_due
+from lotlantern.priority import use_background_priority
 from lotlantern.recalls.name_index_sync import sync_recall_names
-from lotlantern.sources.client import use_background_priority
 from lotlantern.state import AppState
 
 # Every worker checks each job this often, so this is also the delay before a failed job's retry.

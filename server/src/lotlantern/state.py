@@ -13,7 +13,7 @@ from lotlantern.cache.upstream_cache import UpstreamCache
 from lotlantern.clock import Clock, get_utc_now
 from lotlantern.database import create_engine
 from lotlantern.settings import Settings
-from lotlantern.sources.client import Sources, create_http_client
+from lotlantern.sources.client import Sources, open_sources
 
 
 @dataclass(frozen=True)
@@ -33,8 +33,7 @@ async def open_app_state(
     clock: Clock = get_utc_now,
 ) -> AsyncIterator[AppState]:
     engine = create_engine(settings.database_url)
-    async with create_http_client(settings, transport) as http_client:
-        sources = Sources(settings, http_client)
+    async with open_sources(settings, transport) as sources:
         cache = UpstreamCache(settings, engine, sources, clock)
         try:
             yield AppState(settings, engine, transport, sources, cache, clock)

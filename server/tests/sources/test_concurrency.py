@@ -2,7 +2,7 @@ import asyncio
 
 import pytest
 
-from lotlantern.sources.client import use_background_priority
+from lotlantern.priority import use_background_priority
 from tests.handlers import Gate
 
 

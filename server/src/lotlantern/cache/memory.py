@@ -1,9 +1,9 @@
 """The in-process layer, which spares hot requests the database and the name matching."""
 
-from collections.abc import Awaitable, Callable, Hashable
+from collections.abc import Awaitable, Callable, Coroutine, Hashable
 from datetime import timedelta
 from operator import itemgetter
-from typing import Any, TypeVar, cast
+from typing import Any, TypeVar
 
 from cachetools import TTLCache
 from pydantic_core import to_json
@@ -36,6 +36,13 @@ class MemoryCache:
     def set(self, key: Hashable, value: object) -> None:
         self._entries[key] = (value, len(to_json(value)) + _ENTRY_OVERHEAD_BYTES)
 
+    async def share_load(
+        self, key: Hashable, load: Callable[[], Coroutine[Any, Any, ValueT]]
+    ) -> ValueT:
+        """Run one `load()` for all the concurrent callers of `key`."""
+        result: ValueT = await self._loads.run(key, load)
+        return result
+
     async def get_or_load(self, key: Hashable, load: Callable[[], Awaitable[ValueT]]) -> ValueT:
         """Concurrent misses share one `load()`. A result of None is not kept."""
 
@@ -46,7 +53,7 @@ class MemoryCache:
             return loaded_value
 
         value: ValueT | None = self.get(key)
-        return cast(ValueT, await self._loads.run(key, load_and_keep)) if value is None else value
+        return await self.share_load(key, load_and_keep) if value is None else value
 
     async def close(self) -> None:
         await self._loads.close()

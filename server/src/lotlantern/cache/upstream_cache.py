@@ -18,6 +18,7 @@ from lotlantern.cache.shared_tasks import SharedTasks
 from lotlantern.clock import Clock
 from lotlantern.database import connect_without_transaction
 from lotlantern.errors import UpstreamError, UpstreamTimeoutError
+from lotlantern.priority import BackgroundLimit
 from lotlantern.settings import Settings
 from lotlantern.sources.client import Sources
 
@@ -25,6 +26,7 @@ FRESH_AGE = timedelta(hours=24)
 MAX_STALE_AGE = timedelta(days=7)
 # A section chains up to four calls, and each must fall back to its stale copy before the deadline.
 _REFETCH_SHARE_OF_DEADLINE = 0.2
+MAX_BACKGROUND_CONNECTIONS = 3
 
 _TOUCH_ENTRY = (
     update(CacheEntry)
@@ -51,6 +53,7 @@ class UpstreamCache:
         self._engine = engine
         self._sources = sources
         self._clock = clock
+        self._background_limit = BackgroundLimit(MAX_BACKGROUND_CONNECTIONS)
         self._reads = SharedTasks[Fetched[Any] | None]()
         self._fetches = SharedTasks[Fetched[Any]]()
 
@@ -104,7 +107,10 @@ class UpstreamCache:
             return stale
 
     async def _read(self, resource: Resource[..., ValueT], key: str) -> Fetched[ValueT] | None:
-        async with connect_without_transaction(self._engine) as connection:
+        async with (
+            self._background_limit.acquire(),
+            connect_without_transaction(self._engine) as connection,
+        ):
             result = await connection.execute(
                 _TOUCH_ENTRY, {"entry_key": key, "now": self._clock()}
             )
@@ -124,7 +130,13 @@ class UpstreamCache:
         value = result.value if isinstance(result, ValueWithRows) else result
         payload = resource.adapter.dump_json(value)
         now = self._clock()
-        async with self._engine.begin() as connection:
+        has_rows = isinstance(result, ValueWithRows)
+        async with (
+            self._background_limit.acquire(),
+            self._engine.begin()
+            if has_rows
+            else connect_without_transaction(self._engine) as connection,
+        ):
             await connection.execute(
                 _UPSERT_ENTRY, {"key": key, "payload": payload, "fetched_at": now, "used_at": now}
             )

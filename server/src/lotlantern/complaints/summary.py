@@ -8,10 +8,10 @@ from lotlantern.catalog.source_names import get_oldest_time, list_product_names
 from lotlantern.complaints.counts import ComplaintCounts, sum_counts
 from lotlantern.complaints.lists import COMPLAINT_LIST, format_product_name
 from lotlantern.matching import format_searched_names, is_same_model, list_source_makes, match_names
+from lotlantern.priority import use_background_priority
 from lotlantern.ratings.model_counts import list_model_ratings
 from lotlantern.recalls.name_index import get_models_by_year
 from lotlantern.sections import memoize_section
-from lotlantern.sources.client import use_background_priority
 from lotlantern.state import AppState
 from lotlantern.vehicle import FIRST_MODEL_YEAR, Vehicle, build_vehicle_of_year
 

@@ -2,9 +2,8 @@
 
 import asyncio
 from collections import defaultdict
-from collections.abc import AsyncIterator, Iterator, Mapping
-from contextlib import asynccontextmanager, contextmanager, nullcontext
-from contextvars import ContextVar
+from collections.abc import AsyncIterator, Mapping
+from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass
 from io import BytesIO
 from typing import IO
@@ -12,6 +11,7 @@ from typing import IO
 import httpx
 
 from lotlantern.errors import UpstreamError, UpstreamTimeoutError
+from lotlantern.priority import BackgroundLimit
 from lotlantern.settings import Settings
 
 MAX_CONCURRENT_REQUESTS = 16
@@ -19,18 +19,6 @@ MAX_CONCURRENT_REQUESTS = 16
 MAX_CONCURRENT_REQUESTS_PER_API = 14
 MAX_CONCURRENT_BACKGROUND_REQUESTS = 12
 DEFAULT_MAX_BODY_BYTES = 4_000_000
-
-_is_background = ContextVar("is_background", default=False)
-
-
-@contextmanager
-def use_background_priority() -> Iterator[None]:
-    """Make requests started in this block, or in its tasks, leave slots free for other requests."""
-    token = _is_background.set(True)
-    try:
-        yield
-    finally:
-        _is_background.reset(token)
 
 
 @dataclass(frozen=True)
@@ -47,7 +35,7 @@ class SourceClient:
         self._base_url = base_url.rstrip("/")
         self._http_client = http_client
         self._slots = asyncio.Semaphore(MAX_CONCURRENT_REQUESTS)
-        self._background_slots = asyncio.Semaphore(MAX_CONCURRENT_BACKGROUND_REQUESTS)
+        self._background_limit = BackgroundLimit(MAX_CONCURRENT_BACKGROUND_REQUESTS)
         self._slots_by_api: dict[str, asyncio.Semaphore] = defaultdict(
             lambda: asyncio.Semaphore(MAX_CONCURRENT_REQUESTS_PER_API)
         )
@@ -89,25 +77,36 @@ class SourceClient:
 
     @asynccontextmanager
     async def _acquire_slot(self, api: str) -> AsyncIterator[None]:
-        priority_slots = self._background_slots if _is_background.get() else nullcontext()
-        async with priority_slots, self._slots_by_api[api], self._slots:
+        async with self._background_limit.acquire(), self._slots_by_api[api], self._slots:
             yield
 
 
+@dataclass(frozen=True)
 class Sources:
-    def __init__(self, settings: Settings, http_client: httpx.AsyncClient) -> None:
-        self.vpic = SourceClient("vPIC", settings.vpic_url, http_client)
-        self.nhtsa = SourceClient("NHTSA", settings.nhtsa_url, http_client)
-        self.nhtsa_files = SourceClient("NHTSA files", settings.nhtsa_files_url, http_client)
-        self.epa = SourceClient("EPA", settings.epa_url, http_client)
+    vpic: SourceClient
+    nhtsa: SourceClient
+    nhtsa_files: SourceClient
+    epa: SourceClient
 
 
-def create_http_client(
+@asynccontextmanager
+async def open_sources(
     settings: Settings, transport: httpx.AsyncBaseTransport | None
-) -> httpx.AsyncClient:
-    return httpx.AsyncClient(
-        transport=transport,
-        headers={"Accept": "application/json", "User-Agent": "LotLantern/1.0"},
-        timeout=settings.fetch_timeout_seconds,
-        limits=httpx.Limits(max_keepalive_connections=3 * MAX_CONCURRENT_REQUESTS),
-    )
+) -> AsyncIterator[Sources]:
+    """Each source has its own pool, because httpx scans a whole pool for every request."""
+    async with AsyncExitStack() as stack:
+
+        async def open_client(name: str, base_url: str) -> SourceClient:
+            http_client = httpx.AsyncClient(
+                transport=transport,
+                headers={"Accept": "application/json", "User-Agent": "LotLantern/1.0"},
+                timeout=settings.fetch_timeout_seconds,
+            )
+            return SourceClient(name, base_url, await stack.enter_async_context(http_client))
+
+        yield Sources(
+            vpic=await open_client("vPIC", settings.vpic_url),
+            nhtsa=await open_client("NHTSA", settings.nhtsa_url),
+            nhtsa_files=await open_client("NHTSA files", settings.nhtsa_files_url),
+            epa=await open_client("EPA", settings.epa_url),
+        )

@@ -4,9 +4,9 @@ from functools import partial
 from lotlantern.complaints.counts import EARLY_WINDOW_YEARS, ComplaintCounts
 from lotlantern.complaints.summary import ComplaintSummary
 from lotlantern.errors import UpstreamError
+from lotlantern.priority import use_background_priority
 from lotlantern.recalls.schemas import RecallsResponse
 from lotlantern.sections import Incomplete, compute_deadline, memoize_section
-from lotlantern.sources.client import use_background_priority
 from lotlantern.state import AppState
 from lotlantern.vehicle import FIRST_MODEL_YEAR, Vehicle, build_vehicle_of_year
 from lotlantern.years.lookups import Section, YearLookup, look_up_year
@@ -17,7 +17,10 @@ LATER_YEAR_COUNT = 2
 
 
 async def get_years(state: AppState, vehicle: Vehicle) -> YearsResponse:
-    return await memoize_section(state, ("years", vehicle), partial(_build_years, state, vehicle))
+    key = ("years", vehicle)
+    # Matching ten years' names is costly, so concurrent requests share one build.
+    build = partial(state.cache.memory.share_load, key, partial(_build_years, state, vehicle))
+    return await memoize_section(state, key, build)
 
 
 async def _build_years(
