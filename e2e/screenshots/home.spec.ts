@@ -50,8 +50,9 @@ test('pending lookup while offline', async ({ page, context, captureScreen }) =>
   await page.route('**/vin/*', (route) => route.abort());
   await page.goto('/');
   await expect(getField(page)).toBeVisible();
+  await page.waitForLoadState('networkidle');
   await context.setOffline(true);
-  await expect(page.getByText(/Loads when you're back online/)).toBeAttached();
+  await expect(page.getByText(/Loads when online/)).toBeAttached();
   await page.getByText(/Mercedes-Benz/).evaluate((element) => element.scrollIntoView());
   await captureScreen('home-recent-pending');
 });

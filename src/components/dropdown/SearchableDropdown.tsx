@@ -1,8 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { AccessibilityInfo, Platform, useWindowDimensions, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../i18n';
 import { createThemedStyles, radii, spacing, useColors } from '../../theme';
 import { buildSearchKey } from '../../utils/searchKey';
@@ -11,6 +9,7 @@ import { OptionList, OptionRow, type OptionsProps } from '../OptionList';
 import { Sheet } from '../Sheet';
 import { DropdownHeader } from './DropdownHeader';
 import { DropdownTrigger } from './DropdownTrigger';
+import { usePanelBounds } from './usePanelBounds';
 
 /** Enough rows for the library to scroll to the selected one when the list opens. */
 const INITIAL_ROW_COUNT = 60;
@@ -18,15 +17,6 @@ const INITIAL_ROW_COUNT = 60;
 interface SearchableDropdownProps<Value> extends OptionsProps<Value> {
   placeholder: string;
   isLoading?: boolean;
-}
-
-/** Pins the open list to the top of the window, and ends it above the keyboard. */
-function usePanelBounds(): ViewStyle {
-  const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const top = insets.top + spacing.lg;
-  const bottom = Math.max(keyboardHeight, insets.bottom) + spacing.lg;
-  return { position: 'absolute', top, maxHeight: useWindowDimensions().height - top - bottom };
 }
 
 /**
@@ -46,6 +36,7 @@ export function SearchableDropdown<Value extends string | number>({
   const dropdownRef = useRef<IDropdownRef>(null);
   const [searchText, setSearchText] = useState('');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const panelBounds = usePanelBounds(options.length);
   const searchKey = buildSearchKey(searchText);
   const matches = options.filter((option) => buildSearchKey(option.label).includes(searchKey));
 
@@ -82,7 +73,7 @@ export function SearchableDropdown<Value extends string | number>({
         disable={options.length === 0}
         activeColor={colors.surfaceRaised}
         backgroundColor={colors.scrim}
-        containerStyle={[styles.panel, usePanelBounds()]}
+        containerStyle={[styles.panel, panelBounds]}
         selectedTextProps={{ style: styles.hidden }}
         renderRightIcon={() => null}
         renderLeftIcon={(isVisible) => (

@@ -20,7 +20,8 @@ export const home = {
   errors: {
     empty: "Type or paste the car's 17-character VIN.",
     wrongLength: 'A VIN has 17 characters. This one has {{length}}.',
-    forbiddenLetter: 'A VIN never contains the letter {{character}}. It is probably a {{digit}}.',
+    forbiddenLetter: 'A VIN never contains the letter {{character}}. It is probably {{digit}}.',
+    digits: { zero: 'a zero', one: 'a one' },
     invalidCharacter: 'A VIN has only letters and numbers. Remove the “{{character}}”.',
   },
   paste: {
@@ -59,7 +60,7 @@ export const home = {
     emptyTitle: 'No lookups yet',
     emptyMessage: 'The last 10 cars you check will be here.',
     pending: 'Pending',
-    pendingOffline: "Loads when you're back online",
+    pendingOffline: 'Loads when online',
     pendingOnline: 'Tap to load',
   },
 } as const;

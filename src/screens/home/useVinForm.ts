@@ -7,7 +7,7 @@ import {
   getPastedText,
   MAX_PASTED_LENGTH,
 } from '../../services/vin/pastedText';
-import { replaceForbiddenLetters, VIN_LENGTH } from '../../services/vin/vinFormat';
+import { VIN_LENGTH } from '../../services/vin/vinFormat';
 import { normalizeVinInput, validateVin, type VinValidation } from '../../services/vin/vinInput';
 
 interface FormState {
@@ -41,7 +41,7 @@ function describeError(validation: VinValidation, isFinished = false): string | 
       return t('home.errors.invalidCharacter', { character: validation.character });
     case 'forbidden_letter': {
       const { character } = validation;
-      const digit = replaceForbiddenLetters(character);
+      const digit = t(character === 'I' ? 'home.errors.digits.one' : 'home.errors.digits.zero');
       return t('home.errors.forbiddenLetter', { character, digit });
     }
     case 'too_long':

@@ -77,7 +77,7 @@ export function PickerScreen({ navigation, route }: RootScreenProps<'Picker'>): 
             isOptional
             list={trims}
             options={buildTrimOptions(trims?.data?.trims)}
-            value={fuelVehicleId}
+            value={fuelVehicleId ?? ANY_TRIM}
             onChange={(value) =>
               setChoices({ ...selection, fuelVehicleId: value === ANY_TRIM ? undefined : value })
             }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -11,6 +11,9 @@ import { t } from '../../i18n';
 import { hasValidCheckDigit } from '../../services/vin/vinFormat';
 import { createThemedStyles, radii, spacing } from '../../theme';
 import type { ScanSession } from './useScanSession';
+
+/** A gap after the manufacturer and descriptor sections makes the VIN easier to compare. */
+const SECTION_END_INDEXES = [2, 8];
 
 interface ConfirmSheetProps {
   session: ScanSession;
@@ -32,7 +35,7 @@ export function ConfirmSheet({ session, onUse, onEdit }: ConfirmSheetProps): Rea
   };
 
   return (
-    <Sheet isOpen={isOpen} title={title} onClose={restartScan}>
+    <Sheet isOpen={isOpen} title={title} isBackdropClear onClose={restartScan}>
       {vin ? (
         <Confirmation
           vin={vin}
@@ -58,7 +61,11 @@ function Confirmation({ vin, onUse, onEdit, onRescan }: ConfirmationProps) {
     <>
       <View style={styles.vinBox}>
         <AppText variant="monoLarge" isCentered style={styles.vin}>
-          {vin}
+          {[...vin].map((character, index) => (
+            <Text key={index} style={SECTION_END_INDEXES.includes(index) && styles.sectionEnd}>
+              {character}
+            </Text>
+          ))}
         </AppText>
         {hasValidCheckDigit(vin) && (
           <Badge icon="check" color="success" label={t('home.vin.checkDigitMatch')} />
@@ -97,7 +104,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  vin: { maxWidth: '100%', fontSize: 22, lineHeight: 28, letterSpacing: 1.5 },
+  vin: { maxWidth: '100%', fontSize: 22, lineHeight: 28, letterSpacing: 0.5 },
+  sectionEnd: { letterSpacing: 10 },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1 },
 }));

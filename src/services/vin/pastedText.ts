@@ -1,5 +1,5 @@
 import { findVinCandidates } from './vinCandidates';
-import { replaceForbiddenLetters, VIN_LENGTH } from './vinFormat';
+import { hasValidCheckDigit, replaceForbiddenLetters, VIN_LENGTH } from './vinFormat';
 import { normalizeVinInput } from './vinInput';
 
 export const MAX_PASTED_LENGTH = 100_000;
@@ -20,7 +20,9 @@ export function findVinsInPastedText(text: string): string[] {
     return [...new Set(candidates.map(({ sourceText }) => sourceText.toUpperCase()))];
   }
   const input = normalizeVinInput(text);
-  return /^\s*\S+\s*$/.test(text) && MISTYPED_VIN_PATTERN.test(input) ? [input] : [];
+  const isSplitVin = input.length === VIN_LENGTH && hasValidCheckDigit(input);
+  const isMistypedVin = !/\s/.test(text.trim()) && MISTYPED_VIN_PATTERN.test(input);
+  return isSplitVin || isMistypedVin ? [input] : [];
 }
 
 /** Returns the text that a change of the field pasted into it, or null if the change is typing. */

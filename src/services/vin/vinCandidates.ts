@@ -11,9 +11,10 @@ const VIN_LABEL_PATTERN = /\bVIN|\bV[. ]?[I1L][. ]?N(?:\b|(?=[A-Z0-9]{17}\b))/gi
 const PUNCTUATION_PATTERN = /[^A-Za-z0-9\s\u2010-\u2015-]/;
 const TOKEN_PATTERN = /[A-Za-z0-9]+/g;
 
-/** Terms and weights of a certification label, and model years. */
+/** Terms and weights of a certification label. */
 const LABEL_TERM_PATTERN =
-  /^(?:GVWR|GAWR|FRONT|REAR|MODEL|TYPE|DATE)|^[0-9]*(?:LBS|KG|KPA)$|^[0-9]{3,}LB$|^(?:19|20)[0-9]{2}$/;
+  /^(?:GVWR|GAWR|FRONT|REAR|MODEL|TYPE|DATE)|^[0-9]*(?:LBS|KG|KPA)$|^[0-9]{3,}LB$/;
+const MODEL_YEAR_PATTERN = /^(?:19|20)[0-9]{2}$/;
 
 function isWord(token: string): boolean {
   return /^[A-Za-z]{2,}$/.test(token) && /[a-zIOQ]/.test(token);
@@ -28,6 +29,8 @@ function takeRun(tokens: string[], startIndex: number): string[] | null {
     run.push(token);
     length += token.length;
     if (length >= VIN_LENGTH) break;
+    // At the end of a run, the same four digits are a serial number.
+    if (MODEL_YEAR_PATTERN.test(token)) return null;
   }
   return length === VIN_LENGTH ? run : null;
 }
