@@ -14,6 +14,7 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native-reanimated-carousel', () => jest.requireActual('./mocks/carousel'));
 jest.mock('react-native-webview', () => jest.requireActual('./mocks/webView'));
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottomSheet'));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>

@@ -6,6 +6,7 @@ import {
   type SearchLocation,
 } from '../services/listings/searchLocation';
 import { settingsStore, updateSettings, useSettings } from '../store/settingsStore';
+import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
 
 const PERMISSION_QUERY_KEY = ['locationPermission'];
@@ -72,10 +73,12 @@ async function syncDeviceLocation(provider: LocationProvider): Promise<SearchLoc
 export function useDeviceLocationSync(isEnabled: boolean): void {
   const { locationProvider } = useServices();
   const isDeviceChosen = useSettings(({ location }) => location?.postal === null);
+  // Offline, the device has listings only for the last position.
+  const isOnline = useIsOnline();
   useQuery({
     queryKey: POSITION_QUERY_KEY,
     queryFn: () => syncDeviceLocation(locationProvider),
-    enabled: isEnabled && isDeviceChosen,
+    enabled: isEnabled && isDeviceChosen && isOnline,
     staleTime: POSITION_STALE_TIME_MS,
     notifyOnChangeProps: [],
   });

@@ -19,8 +19,9 @@ import { type Services, useServices } from './useServices';
 /** A search result stands in for the detail, and has no `comparablePrices`. */
 export type ListingDetail = Listing & Partial<Schemas['ListingResponse']>;
 
-/** A null payload is a delisted car. */
-type ListingSnapshot = Snapshot<ListingDetail | null>;
+const DELISTED = { isDelisted: true };
+
+type ListingSnapshot = Snapshot<ListingDetail | typeof DELISTED>;
 
 async function loadListing(
   services: Services,
@@ -32,7 +33,7 @@ async function loadListing(
   } catch (error) {
     if (toApiError(error).kind !== 'not_found') throw error;
     // This replaces the device's copy, so that the car does not come back offline.
-    const record = { payload: null, fetchedAt: new Date().toISOString() };
+    const record = { payload: DELISTED, fetchedAt: new Date().toISOString() };
     await services.responseCache.write({ ...record, key: resource.url }).catch(console.warn);
     void invalidateSearches(queryClient);
     return { ...record, isSavedCopy: false };
@@ -67,7 +68,8 @@ export function useListing(id: string): ResourceState<ListingDetail | null> {
   const snapshot = selectSnapshot(data, findSearchResult(queryClient, id));
   if (snapshot) {
     const savedAt = getSavedAt([snapshot], isOnline && !error && !data?.isSavedCopy);
-    return { status: 'ready', data: snapshot.payload, isRefreshing: isFetching, savedAt, retry };
+    const listing = 'isDelisted' in snapshot.payload ? null : snapshot.payload;
+    return { status: 'ready', data: listing, isRefreshing: isFetching, savedAt, retry };
   }
   if (error && !isFetching) return { status: 'failed', error: toApiError(error), retry };
   return { status: 'loading', retry };

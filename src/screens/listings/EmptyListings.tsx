@@ -36,7 +36,7 @@ export function EmptyListings({
       title={t(`listings.list.${textKey}Title`, { radius })}
       message={
         hiddenCount > 0
-          ? t('listings.list.unfilteredCount', { count: hiddenCount, radius })
+          ? t('listings.list.hiddenCount', { count: hiddenCount, radius })
           : t(`listings.list.${textKey}Message`, { radius })
       }
     >

@@ -4,7 +4,7 @@ import { ListingsView } from './ListingsView';
 
 export function ForSaleScreen(): ReactElement {
   return (
-    <Screen hasPattern>
+    <Screen>
       <ListingsView bottomPadding={screenStyles.tabContent.paddingBottom} />
     </Screen>
   );

@@ -54,6 +54,8 @@ export function ListingList({ state, bottomPadding, children }: ListingListProps
       ListFooterComponent={loaded?.listings.length ? <ListFooter loaded={loaded} /> : null}
       onEndReached={loaded?.nextPageStatus === 'available' ? loaded.loadNextPage : null}
       onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
+      // By default, cars that a refresh adds at the top would stay out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={
         <RefreshControl
           refreshing={isPulling}

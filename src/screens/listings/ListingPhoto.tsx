@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { buildPhotoUrl } from '../../api/listings';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { createThemedStyles, spacing } from '../../theme';
@@ -22,17 +23,20 @@ interface ListingPhotoProps {
 export function ListingPhoto({ path, previewPath }: ListingPhotoProps): ReactElement {
   const styles = useStyles();
   const { apiClient } = useServices();
+  const isOnline = useIsOnline();
   // These hold a path rather than a flag, because the list reuses a row for another car.
-  const [failedPath, setFailedPath] = useState<string>();
+  const [failure, setFailure] = useState<{ path: string; wasOnline: boolean }>();
   const [uncroppedPath, setUncroppedPath] = useState<string>();
 
   if (!path) return <MissingPhoto icon="camera" label={t('listings.noPhoto')} />;
-  if (path === failedPath) {
+  // A photo that failed is requested again when the connection changes.
+  if (failure?.path === path && failure.wasOnline === isOnline) {
     if (previewPath) return <ListingPhoto path={previewPath} />;
     return <MissingPhoto icon="image" label={t('listings.photoFailed')} />;
   }
 
   function handleLoad({ source }: ImageLoadEventData) {
+    setFailure(undefined);
     const aspectRatio = source.width / source.height;
     const { minimum, maximum } = CROPPABLE_ASPECT_RATIOS;
     if (path && (aspectRatio < minimum || aspectRatio > maximum)) setUncroppedPath(path);
@@ -54,7 +58,7 @@ export function ListingPhoto({ path, previewPath }: ListingPhotoProps): ReactEle
         placeholder={previewPath ? { uri: buildPhotoUrl(apiClient, previewPath) } : null}
         placeholderContentFit="cover"
         onLoad={handleLoad}
-        onError={() => setFailedPath(path)}
+        onError={() => setFailure({ path, wasOnline: isOnline })}
       />
     </View>
   );

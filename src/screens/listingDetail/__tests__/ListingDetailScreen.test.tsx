@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { buildListingResponse } from '../../../../test/factories/listings';
 import { VIN } from '../../../../test/factories/report';
 import { registerListings, storeSearchSettings } from '../../../../test/fakes/fakeListings';
@@ -194,6 +194,6 @@ describe('a delisted car', () => {
     await pressButton(/2017 Nissan Rogue SV/);
     await pressButton('See other cars');
 
-    await waitFor(() => expect(screen.getByText('No cars found; widen radius.')).toBeVisible());
+    expect(await screen.findByText('No cars found; widen radius.')).toBeVisible();
   });
 });

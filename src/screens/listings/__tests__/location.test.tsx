@@ -68,6 +68,21 @@ describe('the device location', () => {
     expect(getLastSearch(services)).toMatchObject({ lat: '30.25' });
   });
 
+  it('stays where the saved listings are while the phone is offline', async () => {
+    await storeSearchSettings({ location: DEVICE_LOCATION });
+    const services = createServices({ permission: 'granted' });
+    await renderApp(services, 'ForSale');
+    await screen.findByText('$13,450');
+    screen.unmount();
+    services.network.setOnline(false);
+    services.locationProvider.getCoordinates.mockClear();
+
+    await renderApp(services, 'ForSale');
+
+    expect(await screen.findByText(/^Saved on /)).toBeVisible();
+    expect(services.locationProvider.getCoordinates).not.toHaveBeenCalled();
+  });
+
   it('gives way to the ZIP prompt when the permission was withdrawn', async () => {
     await storeSearchSettings({ location: DEVICE_LOCATION });
 

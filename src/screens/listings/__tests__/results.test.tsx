@@ -109,7 +109,7 @@ describe('an empty list', () => {
       buildListingsResponse(yearFrom ? [] : [buildListing({ year: 2012 })]),
     );
     await renderApp(services, 'Listings', ROGUE);
-    await screen.findByText('Without your filters, there is 1 car within 50 miles.');
+    await screen.findByText('Your filters hide 1 car within 50 miles.');
 
     await pressButton('Clear filters');
 
