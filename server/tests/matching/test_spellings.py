@@ -84,6 +84,10 @@ def test_model_is_found_under_a_related_make(vehicle, make, model):
     assert is_same_model(vehicle, make, model)
 
 
+def test_related_make_is_not_searched_for_an_unrelated_model():
+    assert list_source_makes(build_vehicle("Hyundai", "Sonata")) == ("HYUNDAI",)
+
+
 def test_same_model_name_of_another_make_does_not_match():
     assert not is_same_model(build_vehicle("Chevrolet", "Suburban"), "GMC", "SUBURBAN")
 

@@ -118,6 +118,17 @@ async def test_new_model_that_only_vpic_lists_is_searched(client, upstream):
     assert len((await get_recalls(client, year=2027, model="Stout"))["recalls"]) == 1
 
 
+async def test_retired_name_is_searched_but_shown_without_its_marker(
+    client, add_recalls, index_recall_names
+):
+    await index_recall_names((2019, "TOYOTA", "REDUNDANT  RAV4"))
+    add_recalls("REDUNDANT  RAV4", build_recall())
+
+    body = await get_recalls(client)
+
+    assert (len(body["recalls"]), body["searchedNames"]) == (1, ["RAV4"])
+
+
 async def test_made_up_suffix_is_not_sent_upstream(client, upstream):
     await get_recalls(client, model="RAV4 qwerty")
 

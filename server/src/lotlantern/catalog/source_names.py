@@ -70,7 +70,7 @@ async def list_epa_names(state: AppState, vehicle: Vehicle) -> SourceNames:
 
 
 async def _list_known_makes(state: AppState, vehicle: Vehicle) -> tuple[str, ...]:
-    """The other makes of a group come from a fixed table, so they need no check."""
+    """The related makes come from a fixed table, so they need no check."""
     makes = list_source_makes(vehicle)
     return makes if await filter_known_makes(state, vehicle.year, makes[:1]) else ()
 

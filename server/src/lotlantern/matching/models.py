@@ -56,7 +56,9 @@ def match_fuel_names(vehicle: Vehicle, names: Names) -> list[NameMatch]:
 
 def format_searched_names(matches: Iterable[NameMatch]) -> list[str]:
     """Return the display spelling of each matched model, once."""
-    return list(dict.fromkeys(format_words(match.model) for match in matches))
+    # NHTSA marks a name that it has retired with this prefix.
+    models = (match.model.removeprefix("REDUNDANT ") for match in matches)
+    return list(dict.fromkeys(format_words(model) for model in models))
 
 
 def is_same_model(vehicle: Vehicle, make: str, model: str) -> bool:
