@@ -27,8 +27,9 @@ _MIN_UPPERCASE_SHARE = 0.8
 
 
 def collapse_whitespace(text: str) -> str:
-    """Also remove NUL, which PostgreSQL rejects, and straighten apostrophes for searching."""
-    return " ".join(text.replace("\0", " ").replace("\u2019", "'").split())
+    """Also replace NUL and lone surrogates, which PostgreSQL rejects, and curly apostrophes."""
+    valid_text = text.encode(errors="replace").decode()
+    return " ".join(valid_text.replace("\0", " ").replace("\u2019", "'").split())
 
 
 @lru_cache(maxsize=4096)

@@ -1,6 +1,11 @@
+import json
+
+import httpx
 import pytest
 
+from tests.civic import CIVIC
 from tests.factories import build_complaint
+from tests.fake_sources import COMPLAINTS_PATH, build_envelope
 
 
 async def test_complaint_has_the_fields_of_its_row(get_complaints):
@@ -66,6 +71,16 @@ async def test_narrative_is_cleaned(get_complaints, summary, expected):
     body = await get_complaints([build_complaint(summary=summary)])
 
     assert body["complaints"][0]["summary"] == expected
+
+
+async def test_invalid_encoding_in_a_narrative_does_not_lose_the_list(client, upstream, civic):
+    body = json.dumps(build_envelope([build_complaint(summary="Won't start \ud83d")])).encode()
+    content = body.replace(b"'", b"\x92")
+    upstream.add_handler(COMPLAINTS_PATH, lambda _: httpx.Response(200, content=content))
+
+    response = await client.get("/complaints", params=CIVIC)
+
+    assert response.json()["complaints"][0]["summary"] == "Won\ufffdt start ?"
 
 
 async def test_redacted_vin_cannot_be_searched(get_complaints):

@@ -112,7 +112,9 @@ async def test_slow_fetch_that_outlives_the_deadline_serves_the_retry(client, up
     gate = Gate(build_envelope([build_decode()]))
     upstream.add_handler(DESCRIPTOR, gate)
     settings.section_timeout_seconds = SHORT_TIMEOUT_SECONDS
-    slow_response = await get_section(client, "vin")
+    # On a slow machine, the deadline can pass before the fetch starts.
+    while gate.request_count == 0:
+        slow_response = await get_section(client, "vin")
     settings.section_timeout_seconds = 10
     upstream.add_handler(DESCRIPTOR, hang)
     gate.open()

@@ -5,6 +5,8 @@ import pytest
 from sqlalchemy import text
 
 from tests.civic import CIVIC, VIN
+from tests.fake_sources import RECALLS_PATH, build_envelope
+from tests.handlers import Gate
 
 pytestmark = pytest.mark.usefixtures("civic")
 
@@ -26,6 +28,21 @@ async def test_50_shoppers_cause_the_upstream_requests_of_one(client, upstream):
     await request_paths(client, REPORT_PATHS * 50, CIVIC)
 
     assert set(Counter(str(request.url) for request in upstream.requests).values()) == {1}
+
+
+async def test_cold_recalls_do_not_queue_behind_the_other_years(client, upstream):
+    gate = Gate(build_envelope([]))
+    upstream.add_handler("/products/vehicle/models", gate)
+    for year in range(2010, 2020):
+        upstream.add_handler(RECALLS_PATH, gate, modelYear=year)
+    years_request = asyncio.create_task(client.get("/years", params=CIVIC))
+    await gate.wait_for_requests(14)
+
+    response = await client.get("/recalls", params=CIVIC | {"year": 2022})
+    gate.open()
+    await years_request
+
+    assert len(response.json()["recalls"]) == 1
 
 
 async def test_warm_report_makes_no_upstream_request(client, upstream):

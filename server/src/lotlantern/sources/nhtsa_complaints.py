@@ -9,12 +9,13 @@ from typing import Annotated
 from pydantic import Field
 
 from lotlantern.components import Component, categorize_component
-from lotlantern.sources.client import SourceResponse, Sources
-from lotlantern.sources.parsing import OrNone, SourceModel, parse_date, parse_results
+from lotlantern.sources.client import Sources
+from lotlantern.sources.parsing import OrNone, SourceModel, iterate_rows, parse_date, parse_envelope
 from lotlantern.text import collapse_whitespace
 
 # The largest model years have about 6,000 complaints of 1 kB each.
 MAX_BODY_BYTES = 24_000_000
+_ROWS_BETWEEN_YIELDS = 25
 _DATE_FORMAT = "%m/%d/%Y"
 # A comma followed by a space is part of a name: "SERVICE BRAKES, HYDRAULIC".
 _COMPONENT_SEPARATOR = re.compile(r",(?! )")
@@ -69,13 +70,13 @@ async def fetch_complaints(
         {"make": make, "model": model, "modelYear": year},
         MAX_BODY_BYTES,
     )
-    return await asyncio.to_thread(_parse_complaints, response, year, make, model)
-
-
-def _parse_complaints(
-    response: SourceResponse, year: int, make: str, model: str
-) -> list[ComplaintRecord]:
-    return [_build_record(row, year, make, model) for row in parse_results(response, _ComplaintRow)]
+    records = []
+    for row in iterate_rows(parse_envelope(response).rows, _ComplaintRow):
+        records.append(_build_record(row, year, make, model))
+        # Parsing in a thread would delay other requests more, through contention for the GIL.
+        if len(records) % _ROWS_BETWEEN_YIELDS == 0:
+            await asyncio.sleep(0)
+    return records
 
 
 def _build_record(row: _ComplaintRow, year: int, make: str, model: str) -> ComplaintRecord:

@@ -18,7 +18,7 @@ class _ModelRow(SourceModel):
 
 class RatingVariant(SourceModel):
     vehicle_id: int = Field(alias="VehicleId")
-    description: str = Field(alias="VehicleDescription")
+    description: NonEmptyText = Field(alias="VehicleDescription")
 
 
 class RatingRecord(RatingVariant):

@@ -1,6 +1,7 @@
 """Validation shared by the sources' parsers."""
 
-from collections.abc import Sequence
+import json
+from collections.abc import Iterator, Sequence
 from datetime import date, datetime
 from functools import lru_cache
 from typing import Annotated, TypeVar
@@ -51,9 +52,10 @@ class Envelope(SourceModel):
 
 
 def parse_body(response: SourceResponse, model: type[ModelT]) -> ModelT:
+    # Pydantic's JSON parser would reject a whole list for one bad byte or half an emoji.
     try:
-        return model.model_validate_json(response.body)
-    except ValidationError as error:
+        return model.model_validate(json.loads(response.body.decode(errors="replace")))
+    except (ValueError, RecursionError) as error:
         raise UpstreamError(
             f"HTTP {response.status_code} body is not a valid {model.__name__}"
         ) from error
@@ -75,19 +77,22 @@ def parse_envelope(response: SourceResponse) -> Envelope:
     return envelope
 
 
-def parse_rows(rows: Sequence[object], model: type[ModelT]) -> list[ModelT]:
-    """Return the valid rows. If none is valid, the shape has changed: that is a failure."""
-    records = []
+def iterate_rows(rows: Sequence[object], model: type[ModelT]) -> Iterator[ModelT]:
+    """Yield the valid rows. If none is valid, the shape has changed: that is a failure."""
+    invalid_row_count = 0
     for row in rows:
         try:
-            records.append(model.model_validate(row))
+            yield model.model_validate(row)
         except ValidationError:
-            continue
-    if rows and not records:
+            invalid_row_count += 1
+    if rows and invalid_row_count == len(rows):
         raise UpstreamError(f"None of {len(rows)} rows is a valid {model.__name__}")
-    if invalid_row_count := len(rows) - len(records):
+    if invalid_row_count:
         logger.warning("invalid_rows", model=model.__name__, row_count=invalid_row_count)
-    return records
+
+
+def parse_rows(rows: Sequence[object], model: type[ModelT]) -> list[ModelT]:
+    return list(iterate_rows(rows, model))
 
 
 def parse_results(response: SourceResponse, model: type[ModelT]) -> list[ModelT]:
