@@ -32,6 +32,7 @@ def test_make_is_spelled_as_its_manufacturer_does(text, expected):
         ("GLC-CLASS", "GLC-Class"),
         ("COROLLA iM", "Corolla iM"),
         ("RAV4 Prime (PHEV)", "RAV4 Prime"),
+        ("WRANGLER UNLIMI", "Wrangler Unlimited"),
         ("NISSAN Z", "Z"),
     ],
 )

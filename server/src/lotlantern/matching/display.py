@@ -1,8 +1,10 @@
 """Makes and models as their manufacturers write them."""
 
 import re
+from itertools import chain
 
 from lotlantern.matching.makes import COMPANY_TOKENS, MAKES_BY_ABBREVIATION
+from lotlantern.matching.tables import DERIVED_MODELS, DISTINCT_MODELS
 
 # Words whose case no rule gives.
 _SPELLINGS = """
@@ -27,6 +29,12 @@ _WORD_PATTERNS = (
 )
 # vPIC's annotations: "Giulia (952)", "Kicks MPV", "NISSAN Z".
 _ANNOTATION = re.compile(r" \((PHEV|\d+)\)$| (MPV|HATCHBACK)$|^(NISSAN|POLESTAR) ", re.IGNORECASE)
+# One feed vendor cuts its upper-case model names at this length.
+_TRUNCATED_MODEL_LENGTH = 15
+_LONG_MODELS = (
+    "Wrangler Unlimited",
+    *(name for table in (DISTINCT_MODELS, DERIVED_MODELS) for name in chain(*table.values())),
+)
 
 
 def format_make(make: str) -> str:
@@ -38,12 +46,19 @@ def format_make(make: str) -> str:
 
 def format_model(model: str) -> str:
     """Return "RAV4 Prime" for vPIC's "RAV4 Prime (PHEV)", and "F-150" for a feed's "F150"."""
-    return format_words(_ANNOTATION.sub("", " ".join(model.split())))
+    return format_words(_ANNOTATION.sub("", " ".join(complete_truncated_model(model).split())))
 
 
 def format_words(text: str) -> str:
     """Return "Corolla Cross" for "COROLLA CROSS". Words in mixed case keep their case."""
     return " ".join(map(_format_word, text.split()))
+
+
+def complete_truncated_model(model: str) -> str:
+    """Return "Range Rover Sport" for "RANGE ROVER SPO". Other names are returned unchanged."""
+    if len(model) != _TRUNCATED_MODEL_LENGTH or not model.isupper():
+        return model
+    return next((name for name in _LONG_MODELS if name.upper().startswith(model)), model)
 
 
 def _format_word(word: str) -> str:

@@ -1,13 +1,10 @@
 """The key under which listings of one model are stored and searched."""
 
+from lotlantern.matching.display import complete_truncated_model
 from lotlantern.matching.hints import HALF_TON_SIZE, SIZED_FAMILIES, parse_hinted_name
-from lotlantern.matching.makes import get_canonical_make
-from lotlantern.matching.tables import DERIVED_MODELS, DISTINCT_MODELS
 from lotlantern.vehicle import Powertrain
 
 _MAXIMUM_KEY_LENGTH = 200
-# One feed vendor cuts model names at this length.
-_TRUNCATED_MODEL_LENGTH = 15
 
 
 def build_model_key(
@@ -22,17 +19,9 @@ def build_model_key(
     Body, engine and hybrid variants share their model's key. A pickup without a size is a 1500.
     `powertrain` only tells an Equinox EV, which vPIC calls "Equinox", from an Equinox.
     """
-    complete_model = _complete_truncated_model(make, model)
+    complete_model = complete_truncated_model(model)
     name = parse_hinted_name(make, complete_model, series or "", trim or "", powertrain)[0]
     size = min(name.numbers, default=HALF_TON_SIZE)
     suffix = f"-{size}" if name.family in SIZED_FAMILIES and size != HALF_TON_SIZE else ""
     key = f"{name.make}:{name.derived_model or name.family}{suffix}"
     return key.lower()[:_MAXIMUM_KEY_LENGTH]
-
-
-def _complete_truncated_model(make: str, model: str) -> str:
-    if len(model) != _TRUNCATED_MODEL_LENGTH:
-        return model
-    canonical_make = get_canonical_make(make)
-    listed = DISTINCT_MODELS.get(canonical_make, ()) + DERIVED_MODELS.get(canonical_make, ())
-    return next((name for name in listed if name.upper().startswith(model.upper())), model)
