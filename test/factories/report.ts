@@ -155,3 +155,67 @@ export function registerReport(api) {
   api.respondWith('/fuel', buildFuelResponse());
   api.respondWith('/years', buildYearsResponse());
 }
+
+/** Registers an unmatched answer for each report section on the fake `api`. */
+export function registerUnmatchedReport(api) {
+  const unmatched = { isModelMatched: false, searchedNames: [] };
+  const noComplaints = { totalCount: 0, filteredCount: 0, componentCounts: [], complaints: [] };
+  const years = [buildUncountedYearStat(2017, 'unmatched')];
+  api.respondWith('/recalls', buildRecallsResponse({ ...unmatched, recalls: [] }));
+  api.respondWith('/complaints', buildComplaintsResponse({ ...unmatched, ...noComplaints }));
+  api.respondWith('/ratings', buildRatingsResponse({ ...unmatched, variants: [] }));
+  api.respondWith('/fuel', buildFuelResponse({ ...unmatched, configuration: null, options: [] }));
+  api.respondWith('/years', buildYearsResponse({ ...unmatched, years }));
+}
+
+/** A year whose complaint count is not `ok`: 0 for `no_data`, and null otherwise. */
+export const buildUncountedYearStat = (year, complaintStatus) => {
+  const count = complaintStatus === 'no_data' ? 0 : null;
+  return buildYearStat({
+    year,
+    complaintStatus,
+    complaintCount: count,
+    earlyComplaintCount: count,
+    topComponent: null,
+    ...(complaintStatus === 'no_data' && { recallStatus: 'no_data', recallCount: 0 }),
+  });
+};
+
+export const buildElectricEconomy = (fields = {}) =>
+  buildFuelEconomy({
+    fuelType: 'electricity',
+    city: 141,
+    highway: 127,
+    combined: 134,
+    agencyAnnualCost: 550,
+    kwhPer100Miles: 25,
+    rangeMiles: 353,
+    ...fields,
+  });
+
+export const buildPlugInEconomy = (fields = {}) =>
+  buildFuelEconomy({
+    kwhPer100Miles: 40,
+    plugIn: { electricShare: 0.6, combinedMpge: 82, electricRangeMiles: 32 },
+    ...fields,
+  });
+
+/** Answers /complaints with `totalCount` numbered complaints, in pages of `pageSize`. */
+export function registerComplaintPages(api, totalCount, pageSize = 25) {
+  api.respondWith('/complaints', ({ page }) => {
+    const start = (page - 1) * pageSize;
+    const complaints = Array.from({ length: Math.min(pageSize, totalCount - start) }, (_, index) =>
+      buildComplaint({
+        id: String(start + index),
+        summary: `Complaint number ${start + index + 1}`,
+      }),
+    );
+    return buildComplaintsResponse({
+      totalCount,
+      filteredCount: totalCount,
+      page: Number(page),
+      hasNextPage: start + pageSize < totalCount,
+      complaints,
+    });
+  });
+}

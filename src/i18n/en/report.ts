@@ -44,6 +44,7 @@ export const report = {
   source: {
     line: 'Source: {{agency}} · Updated {{date}}',
     searched: 'Searched as: {{names}}',
+    searchedWithMore: 'Searched as: {{names}} and {{count}} more',
     overview: 'Sources: NHTSA and EPA',
     overviewWithDate: 'Sources: NHTSA and EPA · Updated {{date}}',
     check: 'Check at {{agency}}',
@@ -71,7 +72,7 @@ export const report = {
   unmatched: {
     title: "We couldn't match this model",
     message: '{{agency}} may list it under another name. {{caveat}}',
-    value: 'No match',
+    value: 'Unknown',
     detail: "We couldn't match this model",
   },
   overview: {
@@ -199,8 +200,9 @@ export const report = {
     perYear: '/ year',
     monthlyCost: 'About {{cost}} a month',
     needsInput: 'Check the numbers below',
-    unknownCost: '$—',
+    unknownCost: '$ –',
     combinedDetail: '{{economy}} {{unit}} combined',
+    variesByVersion: 'Varies by version',
     gasolineOnlyDetail: '{{economy}} {{unit}} on gasoline',
     city: 'City',
     combined: 'Combined',
@@ -208,6 +210,7 @@ export const report = {
     economyTitle: 'Fuel economy, in {{unit}}',
     gasolineEconomyTitle: 'On gasoline alone, in {{unit}}',
     range: 'Range',
+    totalRange: 'Total range',
     electricRange: 'Electric range',
     electricEconomy: 'On electricity',
     blendNotice:
@@ -252,9 +255,9 @@ export const report = {
       recalls: 'Recalls',
       hatched: 'No data',
       unknown: 'Count unknown',
-      partial: 'Partial count',
+      incomplete: 'May be incomplete',
+      open: 'Still counting',
     },
-    stillCounting: 'Still counting',
     caveats: {
       allTime:
         "Counts aren't adjusted for how many cars were sold, and older years have had longer to collect them.",
@@ -275,15 +278,21 @@ export const report = {
       failed: "Recalls didn't load",
     },
     rank: {
-      most: 'Most complaints of {{count}} years',
-      fewest: 'Fewest complaints of {{count}} years',
-      tiedMost: 'Tied for most complaints of {{count}} years',
-      tiedFewest: 'Tied for fewest complaints of {{count}} years',
-      middle: '{{ordinal}} most complaints of {{count}} years',
-      tiedMiddle: 'Tied for {{ordinal}} most complaints of {{count}} years',
+      most: {
+        first: 'Most complaints of {{count}} years',
+        tiedFirst: 'Tied for most complaints of {{count}} years',
+        later: '{{ordinal}} most complaints of {{count}} years',
+        tiedLater: 'Tied for {{ordinal}} most complaints of {{count}} years',
+      },
+      fewest: {
+        first: 'Fewest complaints of {{count}} years',
+        tiedFirst: 'Tied for fewest complaints of {{count}} years',
+        later: '{{ordinal}} fewest complaints of {{count}} years',
+        tiedLater: 'Tied for {{ordinal}} fewest complaints of {{count}} years',
+      },
       second: '2nd',
       third: '3rd',
-      later: '{{rank}}th',
+      nth: '{{rank}}th',
       notRanked: 'Not ranked',
       incomplete: "This year's count may be incomplete",
       unknown: "This year's count is unknown",

@@ -1,4 +1,6 @@
-const EXCERPT_LENGTH = 170;
+const EXCERPT_LENGTH = 145;
+/** A text only a little longer than an excerpt is shown whole. */
+const MAX_WHOLE_LENGTH = 200;
 /** How much text an excerpt keeps before a search match. */
 const MATCH_CONTEXT_LENGTH = 50;
 
@@ -13,11 +15,12 @@ function findMatchIndex(text: string, search: string): number {
 
 /** A few lines of `text`, cut between words, that include the first match of `search`. */
 export function buildExcerpt(text: string, search: string): string {
-  if (text.length <= EXCERPT_LENGTH) return text;
+  if (text.length <= MAX_WHOLE_LENGTH) return text;
   const matchIndex = findMatchIndex(text, search);
-  const isMatchCutOff = matchIndex + search.length > EXCERPT_LENGTH - MATCH_CONTEXT_LENGTH;
-  const start = isMatchCutOff ? text.lastIndexOf(' ', matchIndex - MATCH_CONTEXT_LENGTH) + 1 : 0;
-  const end = text.indexOf(' ', start + EXCERPT_LENGTH - MATCH_CONTEXT_LENGTH / 2);
+  const matchEnd = matchIndex === -1 ? 0 : matchIndex + search.length;
+  const start =
+    matchEnd > EXCERPT_LENGTH ? text.lastIndexOf(' ', matchIndex - MATCH_CONTEXT_LENGTH) + 1 : 0;
+  const end = text.indexOf(' ', Math.max(start + EXCERPT_LENGTH, matchEnd));
   return `${start > 0 ? '…' : ''}${end === -1 ? text.slice(start) : `${text.slice(start, end)}…`}`;
 }
 

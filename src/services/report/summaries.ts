@@ -76,13 +76,19 @@ export function summarizeRatings(
     return { value: formatStarRange(seatStars), detail: t('report.ratings.pre2011Detail') };
   }
   const count = variant.overall;
-  return count === null
-    ? buildMissingSummary(t('report.ratings.partlyRated'), t('report.ratings.noOverall'))
-    : { value: t('report.ratings.overallDetail', { count }), starCount: count };
+  if (count === null) {
+    return buildMissingSummary(t('report.ratings.partlyRated'), t('report.ratings.noOverall'));
+  }
+  const hasOtherResult = response.variants.some(({ overall }) => overall !== count);
+  return {
+    value: t('report.ratings.overallDetail', { count }),
+    detail: hasOtherResult ? variant.label : undefined,
+    starCount: count,
+  };
 }
 
 export function summarizeFuel(
-  { isModelMatched, isHeavyDuty, configuration }: Schemas['FuelResponse'],
+  { isModelMatched, isHeavyDuty, configuration, combinedRange }: Schemas['FuelResponse'],
   yearlyCost: number | null,
   units: Units,
 ): Summary {
@@ -100,7 +106,10 @@ export function summarizeFuel(
   return {
     value: formatDollars(yearlyCost),
     suffix: t('report.fuel.perYear'),
-    detail: t(`report.fuel.${detailKey}`, { economy, unit }),
+    detail: joinParts([
+      t(`report.fuel.${detailKey}`, { economy, unit }),
+      combinedRange && t('report.fuel.variesByVersion'),
+    ]),
   };
 }
 

@@ -62,9 +62,13 @@ export function buildVehicleQuery(source: VehicleQuery): VehicleQuery {
   return pickKnownFields(source, Object.keys(vehicleQuerySchema.shape));
 }
 
+/** These hold for a whole model. "sedan" holds for one car, and would hide a convertible's recall. */
+const MODEL_BODY_STYLES: VehicleQuery['bodyStyle'][] = ['suv', 'minivan', 'van', 'pickup'];
+
 /** The same model in another year. Other hints describe one car, so they do not carry over. */
 export function buildQueryForYear(query: VehicleQuery, year: number): VehicleQuery {
-  const { make, model, series, powertrain, bodyStyle } = query;
+  const { make, model, series, powertrain } = query;
+  const bodyStyle = MODEL_BODY_STYLES.includes(query.bodyStyle) ? query.bodyStyle : null;
   return buildVehicleQuery({ year, make, model, series, powertrain, bodyStyle });
 }
 

@@ -1,8 +1,8 @@
 import type { Schemas } from '../../api/types';
 import type { YearCount } from './yearCounts';
 
-/** `partial` is a count that may be incomplete or can still rise. `hatched` is no data. */
-export type BarStyle = 'solid' | 'partial' | 'hatched' | 'unknown';
+/** `open` is a count whose period has not ended. `hatched` is no data. */
+export type BarStyle = 'solid' | 'incomplete' | 'open' | 'hatched' | 'unknown';
 
 export interface Bar {
   label: string;
@@ -32,6 +32,11 @@ function formatBarLabel(count: number | null): string {
   return count < 1000 ? String(count) : `${Number((count / 1000).toPrecision(2))}k`;
 }
 
+function getComplaintBarStyle(stat: YearCount): BarStyle {
+  if (stat.mayBeIncomplete) return 'incomplete';
+  return stat.isStillCounting ? 'open' : BAR_STYLES[stat.complaintStatus];
+}
+
 function buildBar(count: number | null, maximum: number, barStyle: BarStyle): Bar {
   return { label: formatBarLabel(count), fraction: (count ?? 0) / maximum, barStyle };
 }
@@ -41,8 +46,7 @@ export function buildYearBars(counts: YearCount[]): YearBars[] {
   const maxComplaintCount = Math.max(1, ...counts.map((stat) => stat.complaintCount ?? 0));
   const maxRecallCount = Math.max(1, ...counts.map((stat) => stat.recallCount ?? 0));
   return counts.map((stat) => {
-    const isPartial = stat.mayBeIncomplete || stat.isStillCounting;
-    const complaintStyle = isPartial ? 'partial' : BAR_STYLES[stat.complaintStatus];
+    const complaintStyle = getComplaintBarStyle(stat);
     return {
       year: stat.year,
       complaints: buildBar(stat.complaintCount, maxComplaintCount, complaintStyle),
@@ -53,6 +57,6 @@ export function buildYearBars(counts: YearCount[]): YearBars[] {
 
 /** A bar with no figure gets `emptyHeight`, so that it never looks like a count of zero. */
 export function getBarHeight(bar: Bar, maxHeight: number, emptyHeight: number): number {
-  const hasFigure = bar.barStyle === 'solid' || bar.barStyle === 'partial';
+  const hasFigure = bar.barStyle !== 'hatched' && bar.barStyle !== 'unknown';
   return hasFigure ? Math.max(bar.fraction > 0 ? 4 : 2, bar.fraction * maxHeight) : emptyHeight;
 }

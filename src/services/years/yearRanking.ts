@@ -33,7 +33,7 @@ export function formatYearsHeadline(years: YearStat[], period: CountPeriod): str
 // Hermes lacks Intl.PluralRules, which i18next needs for ordinals. A rank is at most 10.
 function formatOrdinal(rank: number): string {
   if (rank === 2) return t('report.years.rank.second');
-  return rank === 3 ? t('report.years.rank.third') : t('report.years.rank.later', { rank });
+  return rank === 3 ? t('report.years.rank.third') : t('report.years.rank.nth', { rank });
 }
 
 /** "2nd most complaints of 9 years", or null if `year` cannot be ranked against another. */
@@ -46,9 +46,10 @@ export function formatYearRank(years: YearStat[], year: number): string | null {
   const higherCount = rankableYears.filter((stat) => stat.complaintCount > ownCount).length;
   const lowerCount = rankableYears.filter((stat) => stat.complaintCount < ownCount).length;
   const isTied = higherCount + lowerCount < count - 1;
-  if (lowerCount === 0)
-    return t(`report.years.rank.${isTied ? 'tiedFewest' : 'fewest'}`, { count });
-  if (higherCount === 0) return t(`report.years.rank.${isTied ? 'tiedMost' : 'most'}`, { count });
-  const ordinal = formatOrdinal(higherCount + 1);
-  return t(`report.years.rank.${isTied ? 'tiedMiddle' : 'middle'}`, { count, ordinal });
+  // The rank is counted from the nearer end: "2nd fewest" rather than "9th most".
+  const end = higherCount <= lowerCount && lowerCount > 0 ? 'most' : 'fewest';
+  const rank = Math.min(higherCount, lowerCount) + 1;
+  if (rank === 1) return t(`report.years.rank.${end}.${isTied ? 'tiedFirst' : 'first'}`, { count });
+  const ordinal = formatOrdinal(rank);
+  return t(`report.years.rank.${end}.${isTied ? 'tiedLater' : 'later'}`, { count, ordinal });
 }

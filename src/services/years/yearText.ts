@@ -21,7 +21,7 @@ export function listYearDetails(stat: YearCount): string[] {
   const secondLine = joinParts([
     formatRecallDetail(stat),
     stat.mayBeIncomplete && t('report.mayBeIncomplete'),
-    stat.isStillCounting && t('report.years.stillCounting'),
+    stat.isStillCounting && t('report.years.legend.open'),
   ]);
   return [formatComplaintDetail(stat), secondLine].filter((line): line is string => Boolean(line));
 }

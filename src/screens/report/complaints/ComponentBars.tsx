@@ -32,10 +32,10 @@ function ComponentBar({ component, count, maximumCount, isSelected, onPress }: C
       style={styles.bar}
     >
       <View style={styles.row}>
-        <AppText variant={isSelected ? 'captionStrong' : 'caption'} style={styles.name}>
+        <AppText variant={isSelected ? 'bodyStrong' : 'body'} style={styles.name}>
           {name}
         </AppText>
-        <AppText variant="captionStrong">{formatNumber(count)}</AppText>
+        <AppText variant="bodyStrong">{formatNumber(count)}</AppText>
       </View>
       <View style={styles.track}>
         <View
@@ -76,7 +76,7 @@ export function ComponentBars({
   return (
     <Card style={styles.card}>
       <View style={[styles.row, styles.header]}>
-        <AppText variant="bodyStrong" role="heading" style={styles.name}>
+        <AppText variant="heading" role="heading" style={styles.name}>
           {t('report.complaints.componentsTitle')}
         </AppText>
         {componentCounts.length > COLLAPSED_ROW_COUNT && (
@@ -113,7 +113,7 @@ const useStyles = createThemedStyles((colors) => ({
   toggle: { justifyContent: 'flex-end' },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 },
-  bar: { justifyContent: 'center', gap: 5 },
+  bar: { justifyContent: 'center', gap: spacing.xs, paddingVertical: 6 },
   track: { borderRadius: radii.pill, backgroundColor: colors.surfaceRaised },
   fill: { height: 8, minWidth: 8, borderRadius: radii.pill, backgroundColor: colors.chartBar },
   selectedFill: { backgroundColor: colors.accent },

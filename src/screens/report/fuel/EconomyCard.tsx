@@ -63,7 +63,7 @@ export function EconomyCard({ economy, units }: EconomyProps): ReactElement {
           `${formatEconomy(plugIn.combinedMpge, units)} ${getEconomyUnit(units, true)}`,
         )}
       {plugIn && renderRangeRow(t('report.fuel.electricRange'), plugIn.electricRangeMiles)}
-      {renderRangeRow(t('report.fuel.range'), rangeMiles)}
+      {renderRangeRow(t(plugIn ? 'report.fuel.totalRange' : 'report.fuel.range'), rangeMiles)}
     </CardGroup>
   );
 }

@@ -9,6 +9,7 @@ import { t } from '../../../i18n';
 import type { DataSection } from '../../../services/report/sections';
 import type { Summary } from '../../../services/report/summaries';
 import { spacing } from '../../../theme';
+import { joinParts } from '../../../utils/format';
 import { useReport } from '../ReportContext';
 import { SECTION_ICONS } from '../icons';
 import { Caption } from '../section/SectionText';
@@ -22,7 +23,7 @@ function TileSummary({ summary, isSentence }: { summary: Summary; isSentence: bo
         <View aria-hidden style={styles.value}>
           <Stars count={starCount} size={18} />
         </View>
-        <Caption>{value}</Caption>
+        <Caption>{joinParts([value, detail])}</Caption>
       </View>
     );
   }

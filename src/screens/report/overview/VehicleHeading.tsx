@@ -2,12 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CopyableVin } from '../../../components/CopyableVin';
+import { IconCircle } from '../../../components/IconCircle';
 import { VehicleArt } from '../../../components/VehicleArt';
 import { useDeviceActions } from '../../../hooks/useDeviceActions';
+import { t } from '../../../i18n';
 import type { VehicleQuery } from '../../../services/vehicle/vehicleQuery';
 import { formatVehicleSpecs } from '../../../services/vehicle/vehicleSpecs';
 import { formatVehicleTitle } from '../../../services/vehicle/vehicleText';
 import { spacing } from '../../../theme';
+import { Caption } from '../section/SectionText';
 
 export function VehicleHeading({ query }: { query: VehicleQuery }): ReactElement {
   const { copyVin } = useDeviceActions();
@@ -20,9 +23,17 @@ export function VehicleHeading({ query }: { query: VehicleQuery }): ReactElement
           {formatVehicleTitle(query)}
         </AppText>
         {specs ? <AppText color="textMuted">{specs}</AppText> : null}
-        {vin ? <CopyableVin vin={vin} onCopy={() => copyVin(vin)} /> : null}
+        {vin ? (
+          <CopyableVin vin={vin} onCopy={() => copyVin(vin)} />
+        ) : (
+          <Caption>{t('common.noVin')}</Caption>
+        )}
       </View>
-      <VehicleArt bodyStyle={bodyStyle} width="38%" />
+      {bodyStyle ? (
+        <VehicleArt bodyStyle={bodyStyle} width="38%" />
+      ) : (
+        <IconCircle icon="car" color="info" diameter={52} />
+      )}
     </View>
   );
 }

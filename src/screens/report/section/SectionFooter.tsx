@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '../../../i18n';
-import { type DataSection, getAgencyName } from '../../../services/report/sections';
+import {
+  type DataSection,
+  formatSearchedNames,
+  getAgencyName,
+} from '../../../services/report/sections';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/format';
 import { Caption } from './SectionText';
@@ -29,11 +33,10 @@ interface SectionFooterProps {
 
 export function SectionFooter({ section, data }: SectionFooterProps): ReactElement {
   if (!data) return <Footer lines={[]} />;
-  const lines = [
-    t('report.source.line', { agency: getAgencyName(section), date: formatDate(data.fetchedAt) }),
-  ];
-  const names = data.searchedNames.join(', ');
-  return <Footer lines={names ? [...lines, t('report.source.searched', { names })] : lines} />;
+  const date = formatDate(data.fetchedAt);
+  const sourceLine = t('report.source.line', { agency: getAgencyName(section), date });
+  const namesLine = formatSearchedNames(data.searchedNames);
+  return <Footer lines={namesLine ? [sourceLine, namesLine] : [sourceLine]} />;
 }
 
 const styles = StyleSheet.create({ footer: { gap: spacing.sm, paddingTop: spacing.xs } });

@@ -16,7 +16,8 @@ export function YearBar({ height, color, barStyle, radius = 2 }: YearBarProps): 
   const patternId = useId();
   const paint = {
     solid: { fill: colors[color] },
-    partial: { fill: colors[color], fillOpacity: 0.3, stroke: colors[color] },
+    incomplete: { fill: 'none', stroke: colors[color] },
+    open: { fill: colors[color], fillOpacity: 0.4, stroke: colors[color] },
     hatched: { fill: `url(#${patternId})` },
     unknown: { fill: 'none', stroke: colors.textMuted, strokeDasharray: '3 3' },
   }[barStyle];

@@ -40,7 +40,7 @@ function YearColumn({ year, complaints, recalls, isSelected, onPress }: YearColu
       <View style={styles.complaints}>
         <BarLabel text={complaints.label} color={isSelected ? 'text' : 'textMuted'} />
         <YearBar
-          height={getBarHeight(complaints, COMPLAINT_BAR_HEIGHT, 24)}
+          height={getBarHeight(complaints, COMPLAINT_BAR_HEIGHT, 16)}
           color={isSelected ? 'accent' : 'chartBar'}
           barStyle={complaints.barStyle}
           radius={5}

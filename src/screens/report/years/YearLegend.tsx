@@ -6,7 +6,7 @@ import { type ColorName, spacing } from '../../../theme';
 import { Caption } from '../section/SectionText';
 import { YearBar } from './YearBar';
 
-const MARKED_STYLES = ['hatched', 'partial', 'unknown'] as const;
+const MARKED_STYLES = ['hatched', 'incomplete', 'open', 'unknown'] as const;
 
 interface LegendItemProps {
   label: string;
