@@ -75,6 +75,12 @@ async def test_year_without_data(get_section):
     assert [stat["year"] for stat in years if stat["complaintStatus"] == "no_data"] == [2012]
 
 
+async def test_unmatched_year_has_no_count(get_section):
+    stat = next(s for s in (await get_section(MCLAREN, "/years"))["years"] if s["year"] == 2020)
+
+    assert (stat["complaintStatus"], stat["recallCount"]) == ("unmatched", None)
+
+
 async def test_pickup_has_several_variants(get_section):
     assert len((await get_section(F_150, "/ratings"))["variants"]) == 5
 
