@@ -31,6 +31,8 @@ export function VehicleArt({ bodyStyle, width }: VehicleArtProps): ReactElement 
     <Image
       source={IMAGES_BY_BODY_STYLE[bodyStyle ?? 'sedan']}
       contentFit="contain"
+      // A browser that loads it lazily leaves a gap once the connection drops.
+      loading="eager"
       accessibilityLabel=""
       aria-hidden
       style={{ width, aspectRatio: 2.5 }}

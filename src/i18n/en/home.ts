@@ -59,7 +59,7 @@ export const home = {
     title: 'Recent lookups',
     emptyTitle: 'No lookups yet',
     emptyMessage: 'The last 10 cars you check will be here.',
-    pending: 'Pending',
+    pending: 'Pending lookup',
     pendingOffline: 'Loads when online',
     pendingOnline: 'Tap to load',
   },

@@ -11,7 +11,7 @@ import { t } from '../../i18n';
 import type { ReportSubject } from '../../navigation/routes';
 import { formatVehicleTitle } from '../../services/vehicle/vehicleText';
 import { type RecentLookup, useRecentLookups } from '../../store/recentLookupsStore';
-import { formatTimeAgo, joinParts } from '../../utils/format';
+import { formatTimeAgo } from '../../utils/format';
 
 const THUMBNAIL_WIDTH = 68;
 const VIN_SUFFIX_LENGTH = 8;
@@ -83,8 +83,15 @@ function PendingRow({ vin, onOpen }: RecentLookupsProps & { vin: string }) {
           <IconCircle icon="clock" diameter={44} />
         </View>
       }
-      title={vin}
-      subtitle={joinParts([t('home.recent.pending'), detail])}
+      title={t('home.recent.pending')}
+      subtitle={
+        <>
+          <AppText variant="mono" color="textMuted">
+            {vin}
+          </AppText>
+          {`\n${detail}`}
+        </>
+      }
       onPress={() => onOpen({ vin })}
     />
   );

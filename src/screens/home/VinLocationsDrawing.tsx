@@ -76,12 +76,12 @@ function Pointer({ path, x, y }: { path: string; x: number; y: number }) {
 
 function Marker({ number }: { number: number }) {
   return (
-    <>
+    <G transform="translate(-6 -10)">
       <Circle r={28} fill={accent} />
       <Text y={12} fill={onAccent} fontFamily={fonts.bold} fontSize={34} textAnchor="middle">
         {number}
       </Text>
-    </>
+    </G>
   );
 }
 

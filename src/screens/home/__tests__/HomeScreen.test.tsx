@@ -63,6 +63,6 @@ it('marks a VIN that is still to be decoded as pending', async () => {
   await renderApp(createFakeServices({ network: createFakeNetwork(false) }));
 
   expect(screen.getByRole('button', { name: new RegExp(VIN) })).toHaveTextContent(
-    /Pending · Loads when online/,
+    /Pending lookup.*Loads when online/,
   );
 });

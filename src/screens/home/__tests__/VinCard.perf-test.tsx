@@ -13,6 +13,6 @@ it('typing a VIN', async () => {
     scenario: () => userEvent.type(screen.getByLabelText('Enter a VIN'), VIN),
   });
 
-  // The mount, the focus, 17 characters and the blur, with one layout pass of the text input.
-  expect(meanCount).toBeLessThanOrEqual(21);
+  // The mount, the focus, 17 characters and the blur.
+  expect(meanCount).toBe(20);
 });
