@@ -3,15 +3,14 @@
 import asyncio
 
 from lotlantern.cache.resource import Fetched
-from lotlantern.cache.resources import RATING, RATING_VARIANTS
 from lotlantern.catalog.source_names import (
     get_oldest_time,
     list_epa_names,
     list_product_names,
-    list_rating_names,
     list_vpic_names,
 )
-from lotlantern.matching import NameMatch, has_family_name, list_source_makes, match_names
+from lotlantern.matching import has_family_name, list_source_makes, match_names
+from lotlantern.ratings.model_counts import list_model_ratings
 from lotlantern.recalls.name_index import get_models_by_year
 from lotlantern.state import AppState
 from lotlantern.vehicle import Vehicle
@@ -21,29 +20,15 @@ async def confirm_no_recalls(
     state: AppState, vehicle: Vehicle, year_names: list[tuple[str, str]]
 ) -> Fetched[bool]:
     """Return whether an empty result is a true zero. `year_names` are the year's recall names."""
-    rating_names = await list_rating_names(state, vehicle)
-    counts = await asyncio.gather(
-        *(
-            _fetch_recall_count(state, vehicle.year, match)
-            for match in match_names(vehicle, rating_names.value)
-        )
-    )
-    if known_counts := [count.value for count in counts if count.value is not None]:
-        return Fetched(not any(known_counts), get_oldest_time(state, [rating_names, *counts]))
+    ratings = await list_model_ratings(state, vehicle)
+    counts = [rating.recall_count for rating in ratings.value if rating.recall_count is not None]
+    if counts:
+        return Fetched(not any(counts), ratings.fetched_at)
     if has_family_name(vehicle, year_names) or not await _is_naming_known(
         state, vehicle, year_names
     ):
-        return Fetched(False, rating_names.fetched_at)
+        return Fetched(False, ratings.fetched_at)
     return await _check_model_listed(state, vehicle)
-
-
-async def _fetch_recall_count(state: AppState, year: int, name: NameMatch) -> Fetched[int | None]:
-    """Every variant of a name repeats the count, so one is enough."""
-    variants = await state.cache.get(RATING_VARIANTS, year, name.make, name.model)
-    if not variants.value:
-        return Fetched(None, variants.fetched_at)
-    rating = await state.cache.get(RATING, variants.value[0].vehicle_id)
-    return Fetched(rating.value.recall_count, rating.fetched_at)
 
 
 async def _is_naming_known(
