@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import { hideToast } from '../src/store/toastStore';
 
@@ -16,6 +16,10 @@ jest.mock(
 );
 jest.mock('react-native-reanimated-carousel', () => jest.requireActual('./mocks/carousel'));
 jest.mock('react-native-webview', () => jest.requireActual('./mocks/webView'));
+// Jest resolves the compiled build, whose gesture callbacks are not worklets. Metro uses the source.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./mocks/bottomSheet'));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () =>
   jest.requireActual('./mocks/flashListLayout'),
@@ -48,3 +52,6 @@ beforeEach(async () => {
   hideToast();
   await AsyncStorage.clear();
 });
+
+// The automatic cleanup first yields to timers, which lets navigation update outside `act`.
+afterEach(() => cleanupAsync());

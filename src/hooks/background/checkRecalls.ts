@@ -9,7 +9,7 @@ export function isCheckDue({ lastCheckedAt }: GarageEntry): boolean {
 }
 
 /**
- * Updates the recall counts of `entries`, and returns whether every check got an answer.
+ * Updates the recall counts of `entries`, and returns whether every check gave a count.
  * With `isForced`, the server is asked even if the device has a fresh copy.
  */
 export function checkRecalls(
@@ -22,6 +22,7 @@ export function checkRecalls(
     const response = await (isForced
       ? refreshResource(services, queryClient, resource)
       : queryClient.fetchQuery(buildResourceQuery(services, resource)));
+    if (!response.isModelMatched) throw new Error('recall check has isModelMatched=false');
     await recordRecallCheck(id, response);
   }
   return runTasks(entries, checkEntry, signal);

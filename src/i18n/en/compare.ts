@@ -25,7 +25,7 @@ export const compare = {
     recalls: 'For the model year. Confirm with a dealer.',
     complaints: 'Models that sell more draw more complaints.',
     mixedScales: "Tests got tougher in 2011, so stars from before and after aren't comparable.",
-    rating: 'Stars compare only cars of about the same weight.',
+    rating: 'Compare stars only between cars of similar weight.',
   },
   offline: "You're offline. These cars will load when you're back online.",
   sources: 'Sources: NHTSA and EPA.',

@@ -28,7 +28,7 @@ export const garage = {
   removed_other: 'Removed {{count}} cars',
   refreshOutcome: {
     done: 'Recall counts checked',
-    failed: "Couldn't check every car for recalls. Try again later.",
+    failed: "Couldn't check every car for recalls. Their reports say why.",
     offline: "You're offline. Recalls can be checked when you're back online.",
   },
   pendingVinUnsupported: 'Vehicle not supported: {{vin}}. Look it up by year, make and model.',

@@ -40,12 +40,12 @@ export const settings = {
     privacyTitle: 'What leaves your phone',
     privacy: {
       vin: {
-        title: 'The VIN',
+        title: 'A VIN you look up',
         text: 'It goes to our server, which neither stores nor logs it, and sends NHTSA only the part without the serial number.',
       },
       vehicle: {
         title: 'The car and your searches',
-        text: 'The year, make, model and version go to our server, with any search words and filters. Saved cars are checked the same way. It asks NHTSA and EPA about the model.',
+        text: 'Our server gets the year, make, model and version of the cars you look up or save, and asks NHTSA and EPA about them. It also gets your search words and filters.',
       },
       location: {
         title: 'Your rough location',
@@ -56,8 +56,8 @@ export const settings = {
         text: "A dealer's or an agency's page sees your visit, as it would in any browser.",
       },
       device: {
-        title: 'Nothing else',
-        text: 'Your notes, checklists and camera pictures are never sent to us. VINs are read on the phone.',
+        title: 'Never your notes or pictures',
+        text: "Notes, checklists and camera pictures are never sent to us. VINs are read on the phone by Google's ML Kit, which may send Google statistics about its own performance.",
       },
     },
     sourcesTitle: 'Data and credits',

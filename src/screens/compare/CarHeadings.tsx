@@ -3,9 +3,9 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { VehicleArt } from '../../components/VehicleArt';
-import { formatCarName } from '../../services/compare/comparisonText';
+import { formatCarModel, formatCarName } from '../../services/compare/comparisonText';
 import type { GarageEntry } from '../../services/garage/garageEntry';
-import { createThemedStyles, fonts, spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import type { TableLayout } from './useTableLayout';
 
 interface CarPicturesProps {
@@ -16,7 +16,7 @@ interface CarPicturesProps {
 export function CarPictures({ entries, layout }: CarPicturesProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.columns, { paddingHorizontal: layout.rowPadding }]}>
+    <View style={[styles.columns, { gap: layout.columnGap, paddingHorizontal: layout.rowPadding }]}>
       {entries.map(({ id, query }) => (
         <View key={id} style={styles.column}>
           <VehicleArt bodyStyle={query.bodyStyle} width="100%" />
@@ -35,15 +35,19 @@ export function CarNames({ entries, layout, onPress }: CarNamesProps): ReactElem
   const styles = useStyles();
   return (
     <View style={[styles.names, { paddingHorizontal: layout.rowPadding }]}>
-      <View style={!layout.isStacked && styles.columns}>
+      <View style={!layout.isStacked && [styles.columns, { gap: layout.columnGap }]}>
         {entries.map((entry) => (
           <Touchable
             key={entry.id}
+            aria-label={formatCarName(entry, entries)}
             onPress={() => onPress(entry)}
             style={!layout.isStacked && styles.column}
           >
-            <AppText variant={layout.isCompact ? 'captionStrong' : 'body'} style={styles.name}>
-              {formatCarName(entry, entries)}
+            <AppText variant={layout.isCompact ? 'caption' : 'body'} color="textMuted">
+              {entry.query.year} {entry.query.make}
+            </AppText>
+            <AppText variant={layout.isCompact ? 'captionStrong' : 'heading'}>
+              {formatCarModel(entry, entries)}
             </AppText>
           </Touchable>
         ))}
@@ -53,8 +57,7 @@ export function CarNames({ entries, layout, onPress }: CarNamesProps): ReactElem
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  columns: { flexDirection: 'row', gap: spacing.sm },
+  columns: { flexDirection: 'row' },
   column: { flex: 1 },
   names: { paddingVertical: spacing.sm, backgroundColor: colors.background },
-  name: { fontFamily: fonts.bold },
 }));

@@ -57,7 +57,10 @@ export function ComparisonCell({
           {cell.isMissing ? (
             <ActionText icon="plus" label={t('compare.add')} />
           ) : (
-            <CellValue {...props} />
+            <>
+              <CellValue {...props} />
+              {!props.isCompact && <Icon name="pen" size={10} color="textMuted" />}
+            </>
           )}
         </Touchable>
       );
@@ -73,7 +76,7 @@ export function ComparisonCell({
 function LoadedContent({ cell, isCompact }: CellProps) {
   return (
     <View style={styles.content}>
-      <View style={styles.figures}>
+      <View style={[styles.figures, isCompact && styles.compactFigures]}>
         {cell.starCount ? (
           <Stars count={cell.starCount} size={isCompact ? 13 : 16} />
         ) : (
@@ -127,15 +130,23 @@ function ActionText({ icon, label }: { icon: IconName; label: string }) {
 const styles = StyleSheet.create({
   skeleton: { paddingVertical: 3 },
   // The negative margin keeps a 44-point target from making the row taller than the others.
-  editable: { justifyContent: 'center', marginVertical: -11 },
+  editable: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginVertical: -11 },
   content: { gap: 2 },
   figures: {
     minHeight: 21,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: spacing.sm,
     rowGap: spacing.xs,
+  },
+  // Beside its count, a badge would sit closer to the next car's.
+  compactFigures: {
+    flexDirection: 'column',
+    flexWrap: 'nowrap',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
   },
   value: { flexShrink: 1, fontFamily: fonts.bold },
   detail: { fontFamily: fonts.regular },

@@ -34,7 +34,7 @@ function TableRow({ row, layout, onEdit }: TableProps & { row: ComparisonRow }) 
       <AppText variant="captionStrong" color="textMuted" role="heading">
         {row.label}
       </AppText>
-      <View style={layout.isStacked ? styles.stack : styles.columns}>
+      <View style={layout.isStacked ? styles.stack : [styles.columns, { gap: layout.columnGap }]}>
         {row.cells.map((cell) => {
           const carName = formatCarName(cell.entry, entries);
           return (
@@ -62,7 +62,7 @@ function TableRow({ row, layout, onEdit }: TableProps & { row: ComparisonRow }) 
 
 const styles = StyleSheet.create({
   row: { gap: spacing.xs, paddingVertical: spacing.md },
-  columns: { flexDirection: 'row', gap: spacing.sm },
+  columns: { flexDirection: 'row' },
   column: { flex: 1 },
   stack: { gap: spacing.md },
   caption: { fontFamily: fonts.regular, paddingTop: 2 },

@@ -17,6 +17,11 @@ export function formatCarName({ query }: GarageEntry, entries: GarageEntry[]): s
   return t('compare.nameWithVin', { title, vinEnding: query.vin.slice(-VIN_ENDING_LENGTH) });
 }
 
+/** The name without its year and make: "Rogue SV". */
+export function formatCarModel(entry: GarageEntry, entries: GarageEntry[]): string {
+  return formatCarName(entry, entries).replace(`${entry.query.year} ${entry.query.make} `, '');
+}
+
 /** "4 · Park outside". */
 export function formatCell({ value, detail, urgentKinds = [] }: CellContent): string {
   return joinParts([value, ...urgentKinds.map((kind) => t(`common.${kind}`)), detail]);
