@@ -50,7 +50,9 @@ test('pending lookup while offline', async ({ page, context, captureScreen }) =>
   await page.route('**/vin/*', (route) => route.abort());
   await page.goto('/');
   await expect(getField(page)).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await page.waitForFunction(
+    () => document.images.length > 1 && [...document.images].every((image) => image.naturalWidth),
+  );
   await context.setOffline(true);
   await expect(page.getByText(/Loads when online/)).toBeAttached();
   await page.getByText(/Mercedes-Benz/).evaluate((element) => element.scrollIntoView());
