@@ -1,4 +1,4 @@
-import { buildYearStat } from '../../test/factories/report';
+import { buildUncountedYearStat, buildYearStat } from '../../test/factories/report';
 import { failRequests, hangRequests, overrideResponse } from '../support/api';
 import { openReport, openSection, SAMPLE_VINS } from '../support/report';
 import { expect, test } from '../support/screenshots';
@@ -31,7 +31,6 @@ async function captureSections({ page, captureScreen }, name, sectionNames) {
 const SECTIONS_BY_SAMPLE = {
   noRecalls: ['Recalls'],
   doNotDrive: ['Overview', 'Recalls', 'Complaints'],
-  variantRecall: ['Recalls'],
   electric: ['Overview', 'Fuel'],
   plugIn: ['Fuel'],
   heavyDuty: ['Overview', 'Crash', 'Fuel'],
@@ -71,6 +70,17 @@ test('complaint filters', async ({ page, captureScreen }) => {
   await captureScreen('report-complaints-no-match');
 });
 
+test('a recall of one variant', async ({ page, captureScreen }) => {
+  await page.goto('/report?year=2019&make=Toyota&model=RAV4&section=recalls');
+  await scrollToTop(page.getByRole('button', { name: /^Listed for RAV4/ }));
+  await captureScreen('report-variant-recall');
+});
+
+test('a vehicle without a VIN', async ({ page, captureScreen }) => {
+  await page.goto('/report?year=2018&make=Ford&model=F-150');
+  await captureSections({ page, captureScreen }, 'no-vin', ['Overview']);
+});
+
 test('several versions', async ({ page, captureScreen }) => {
   await openReport(page, SAMPLE_VINS.severalVersions);
   await captureSections({ page, captureScreen }, 'severalVersions', ['Crash', 'Fuel']);
@@ -84,34 +94,21 @@ test('several versions', async ({ page, captureScreen }) => {
 
 test('years with counts that are open, failed and unmatched', async ({ page, captureScreen }) => {
   const years = [
-    {
-      year: 2016,
-      complaintCount: 0,
-      complaintStatus: 'no_data',
-      recallCount: 0,
-      recallStatus: 'no_data',
-      earlyComplaintCount: 0,
-      topComponent: null,
-    },
-    { year: 2017 },
-    {
+    buildUncountedYearStat(2015, 'no_data'),
+    buildUncountedYearStat(2016, 'failed'),
+    buildYearStat({ year: 2017 }),
+    buildYearStat({
       year: 2018,
-      complaintCount: null,
-      complaintStatus: 'failed',
-      earlyComplaintCount: null,
-      topComponent: null,
-    },
-    {
-      year: 2019,
+      earlyComplaintCount: 310,
       recallCount: null,
       recallStatus: 'unmatched',
-      earlyComplaintCount: 90,
-      isEarlyWindowOpen: true,
-    },
-  ].map(buildYearStat);
+    }),
+    buildYearStat({ year: 2019, earlyComplaintCount: 90, isEarlyWindowOpen: true }),
+  ];
   await overrideResponse(page, '/years', { years });
   await openReport(page, SAMPLE_VINS.rogue, { section: 'years' });
   await page.getByRole('radio', { name: 'First 3 years' }).click();
+  await scrollToTop(page.getByText("Some counts didn't load."));
   await captureScreen('report-years-partial');
   await scrollToFooter(page);
   await captureScreen('report-years-partial-end');

@@ -5,7 +5,6 @@ export const SAMPLE_VINS = {
   noRecalls: 'JM1GL1VM9M1604718',
   doNotDrive: '1FADP3K24EL273905',
   severalVersions: '1FTFW1E5XJF142757',
-  variantRecall: '2T3RWRFV4KW027391',
   electric: '5YJ3E1EB0MF931572',
   plugIn: '2C4RC1S7XMR548209',
   heavyDuty: '1FT7W2BT5KE461083',

@@ -1,4 +1,5 @@
 import { getVehicle, type VehicleQuery } from '../services/vehicle/vehicleQuery';
+import { hasFailedCount } from '../services/years/yearCounts';
 import { buildUrl, type Resource } from './resource';
 import type { QueryParameters, Schemas } from './types';
 
@@ -42,8 +43,7 @@ export function buildYearsResource(query: VehicleQuery): Resource<Schemas['Years
   return {
     url: buildUrl('/years', getVehicle(query)),
     isPersisted: true,
-    isComplete: ({ years }) =>
-      years.every((stat) => stat.complaintStatus !== 'failed' && stat.recallStatus !== 'failed'),
+    isComplete: ({ years }) => !hasFailedCount(years),
   };
 }
 

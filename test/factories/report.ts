@@ -19,7 +19,7 @@ const buildSection = (fields) => ({
   ...fields,
 });
 
-export const buildVinResponse = (fields = {}) => ({
+const buildVinResponse = (fields = {}) => ({
   ...VEHICLE,
   fetchedAt: new Date().toISOString(),
   ...fields,

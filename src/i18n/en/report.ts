@@ -262,7 +262,7 @@ export const report = {
       allTime:
         "Counts aren't adjusted for how many cars were sold, and older years have had longer to collect them.",
       firstThreeYears:
-        "Complaints filed by the end of the model year plus two. Counts aren't adjusted for how many cars were sold.",
+        "Complaints filed up to two years after the model year. Counts aren't adjusted for how many cars were sold.",
     },
     someFailed: "Some counts didn't load.",
     top: 'Top: {{component}}',

@@ -6,7 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import { useRecalls } from '../../hooks/useRecalls';
 import { t } from '../../i18n';
 import { REPORT_SECTIONS, type ReportSection } from '../../navigation/routes';
-import { listUrgentNotices } from '../../services/report/recalls';
+import { isUrgent } from '../../services/report/recalls';
 import { createThemedStyles, fonts, MAX_BAR_FONT_SCALE, radii, spacing } from '../../theme';
 import { useReport } from './ReportContext';
 import { SECTION_ICONS } from './icons';
@@ -45,11 +45,11 @@ function RecallsTab(props: TabProps): ReactElement {
   const styles = useStyles();
   const recalls = useRecalls(useReport().query).data?.recalls ?? [];
   const count = recalls.length;
-  const isUrgent = listUrgentNotices(recalls).length > 0;
+  const hasUrgent = recalls.some(isUrgent);
   const badge = (
-    <View style={[styles.badge, count > 9 && styles.wideBadge, isUrgent && styles.urgentBadge]}>
+    <View style={[styles.badge, count > 9 && styles.wideBadge, hasUrgent && styles.urgentBadge]}>
       <AppText
-        color={isUrgent ? 'onFill' : 'onAccent'}
+        color={hasUrgent ? 'onFill' : 'onAccent'}
         allowFontScaling={false}
         style={styles.count}
       >

@@ -10,7 +10,7 @@ import {
 
 type FuelEconomy = Schemas['FuelEconomy'];
 
-export type FuelFieldName = keyof FuelCostInputs;
+type FuelFieldName = keyof FuelCostInputs;
 export type FuelFieldTexts = Partial<Record<FuelFieldName, string>>;
 
 /** An editable input of the yearly cost. Its values are in US units. */

@@ -10,6 +10,18 @@ export interface UrgentNotice {
   message: string;
 }
 
+export function isUrgent({ isDoNotDrive, isParkOutside }: Recall): boolean {
+  return isDoNotDrive || isParkOutside;
+}
+
+/** The recall named by `campaignId`, or else the first if it is urgent or the only one. */
+export function selectExpandedRecall(recalls: Recall[], campaignId?: string): Recall | undefined {
+  return (
+    recalls.find((recall) => recall.campaignId === campaignId) ??
+    (recalls.length === 1 ? recalls[0] : recalls.find(isUrgent))
+  );
+}
+
 function formatUrgentMessage({ isAftermarket, variantNames }: Recall): string {
   if (isAftermarket) return t('report.recalls.urgent.aftermarketMessage');
   return variantNames.length > 0

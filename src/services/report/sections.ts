@@ -1,7 +1,7 @@
 import type { ApiError } from '../../api/ApiError';
 import { t } from '../../i18n';
 
-const MAX_SHOWN_NAME_COUNT = 6;
+const MAX_SHOWN_NAME_COUNT = 4;
 
 /** The sections that load data, in tab order. Overview summarizes them. */
 export const DATA_SECTIONS = ['recalls', 'complaints', 'ratings', 'fuel', 'years'] as const;

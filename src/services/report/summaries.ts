@@ -15,6 +15,8 @@ export interface Summary {
   /** Follows `value` in smaller type. */
   suffix?: string;
   detail?: string;
+  /** Which version the figure is for, where versions differ. */
+  note?: string;
   /** If set, the tile draws these stars, with `value` as their caption. */
   starCount?: number;
   /** `value` says that there is no figure. */
@@ -82,7 +84,7 @@ export function summarizeRatings(
   const hasOtherResult = response.variants.some(({ overall }) => overall !== count);
   return {
     value: t('report.ratings.overallDetail', { count }),
-    detail: hasOtherResult ? variant.label : undefined,
+    note: hasOtherResult ? variant.label : undefined,
     starCount: count,
   };
 }
@@ -106,10 +108,8 @@ export function summarizeFuel(
   return {
     value: formatDollars(yearlyCost),
     suffix: t('report.fuel.perYear'),
-    detail: joinParts([
-      t(`report.fuel.${detailKey}`, { economy, unit }),
-      combinedRange && t('report.fuel.variesByVersion'),
-    ]),
+    detail: t(`report.fuel.${detailKey}`, { economy, unit }),
+    note: combinedRange ? t('report.fuel.variesByVersion') : undefined,
   };
 }
 
@@ -130,6 +130,6 @@ export function summarizeYears(
 }
 
 /** "$1,556 / year · 27 MPG combined". */
-export function formatSummary({ value, suffix, detail }: Summary): string {
-  return joinParts([suffix ? `${value} ${suffix}` : value, detail]);
+export function formatSummary({ value, suffix, detail, note }: Summary): string {
+  return joinParts([suffix ? `${value} ${suffix}` : value, detail, note]);
 }

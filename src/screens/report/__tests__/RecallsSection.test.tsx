@@ -6,6 +6,7 @@ const SEAT_RECALL = buildRecall({
   campaignId: '17V000002',
   component: 'Seats: recliner',
   summary: 'The recliner may be welded badly.',
+  consequence: 'The seat can recline in a crash.',
 });
 
 async function openRecalls(recalls, focus = { section: 'recalls' }) {
@@ -27,7 +28,16 @@ it('counts the recalls on the tab', async () => {
   expect(screen.getByRole('tab', { name: 'Recalls, 2 listed' })).toHaveTextContent(/2/);
 });
 
-it('shows every field of the first recall', async () => {
+it('starts with an urgent recall expanded, and previews the others', async () => {
+  await openRecalls([buildRecall({ isParkOutside: true }), SEAT_RECALL]);
+
+  expect(screen.getByRole('button', { name: /Electrical system/ })).toBeExpanded();
+  expect(screen.getByRole('button', { name: /Seats: recliner/ })).toHaveTextContent(
+    /The seat can recline/,
+  );
+});
+
+it('shows every field of an only recall', async () => {
   await openRecalls([buildRecall()]);
 
   expect(screen.getByText('Electrical system: wiring')).toBeVisible();

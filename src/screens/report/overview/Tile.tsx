@@ -9,21 +9,21 @@ import { t } from '../../../i18n';
 import type { DataSection } from '../../../services/report/sections';
 import type { Summary } from '../../../services/report/summaries';
 import { spacing } from '../../../theme';
-import { joinParts } from '../../../utils/format';
 import { useReport } from '../ReportContext';
 import { SECTION_ICONS } from '../icons';
 import { Caption } from '../section/SectionText';
 import type { SummarizedSection } from '../useSummaries';
 
 function TileSummary({ summary, isSentence }: { summary: Summary; isSentence: boolean }) {
-  const { value, suffix, detail, starCount, isMissing } = summary;
+  const { value, suffix, detail, note, starCount, isMissing } = summary;
   if (starCount !== undefined) {
     return (
       <View>
         <View aria-hidden style={styles.value}>
           <Stars count={starCount} size={18} />
         </View>
-        <Caption>{joinParts([value, detail])}</Caption>
+        <Caption>{value}</Caption>
+        {note ? <Caption>{note}</Caption> : null}
       </View>
     );
   }
@@ -42,6 +42,7 @@ function TileSummary({ summary, isSentence }: { summary: Summary; isSentence: bo
         </AppText>
       </View>
       {detail ? <Caption>{detail}</Caption> : null}
+      {note ? <Caption>{note}</Caption> : null}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { CopyableVin } from '../../../components/CopyableVin';
 import { IconCircle } from '../../../components/IconCircle';
@@ -11,6 +11,19 @@ import { formatVehicleSpecs } from '../../../services/vehicle/vehicleSpecs';
 import { formatVehicleTitle } from '../../../services/vehicle/vehicleText';
 import { spacing } from '../../../theme';
 import { Caption } from '../section/SectionText';
+
+/** Beyond this text scale the name needs the picture's width. */
+const MAX_PICTURE_FONT_SCALE = 1.3;
+
+function VehiclePicture({ bodyStyle }: Pick<VehicleQuery, 'bodyStyle'>) {
+  if (useWindowDimensions().fontScale > MAX_PICTURE_FONT_SCALE) return null;
+  // Without a body style the art is a sedan, which would be wrong for a pickup.
+  return bodyStyle ? (
+    <VehicleArt bodyStyle={bodyStyle} width="38%" />
+  ) : (
+    <IconCircle icon="car" color="info" diameter={52} />
+  );
+}
 
 export function VehicleHeading({ query }: { query: VehicleQuery }): ReactElement {
   const { copyVin } = useDeviceActions();
@@ -29,11 +42,7 @@ export function VehicleHeading({ query }: { query: VehicleQuery }): ReactElement
           <Caption>{t('common.noVin')}</Caption>
         )}
       </View>
-      {bodyStyle ? (
-        <VehicleArt bodyStyle={bodyStyle} width="38%" />
-      ) : (
-        <IconCircle icon="car" color="info" diameter={52} />
-      )}
+      <VehiclePicture bodyStyle={bodyStyle} />
     </View>
   );
 }

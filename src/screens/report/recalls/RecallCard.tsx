@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
+import { isUrgent } from '../../../services/report/recalls';
 import { createThemedStyles, spacing } from '../../../theme';
 import { formatDate } from '../../../utils/format';
 import { URGENT_ICONS } from '../icons';
@@ -58,9 +59,8 @@ export function RecallCard({
 }: RecallCardProps): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
-  const isUrgent = recall.isDoNotDrive || recall.isParkOutside;
   return (
-    <Card onLayout={onLayout} style={[styles.card, isUrgent && styles.urgentCard]}>
+    <Card onLayout={onLayout} style={[styles.card, isUrgent(recall) && styles.urgentCard]}>
       <Touchable
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
@@ -77,6 +77,11 @@ export function RecallCard({
               </AppText>
             </Caption>
           </View>
+          {!isExpanded && recall.consequence ? (
+            <AppText variant="caption" numberOfLines={2}>
+              {recall.consequence}
+            </AppText>
+          ) : null}
         </View>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={13} color="textMuted" />
       </Touchable>

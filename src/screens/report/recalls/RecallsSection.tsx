@@ -5,6 +5,7 @@ import type { Schemas } from '../../../api/types';
 import { StateCard } from '../../../components/StateCard';
 import { useRecalls } from '../../../hooks/useRecalls';
 import { t } from '../../../i18n';
+import { selectExpandedRecall } from '../../../services/report/recalls';
 import { spacing } from '../../../theme';
 import { useReport } from '../ReportContext';
 import { SectionPage } from '../section/SectionPage';
@@ -29,21 +30,18 @@ function NoRecallsCard() {
 
 interface RecallListProps {
   recalls: Schemas['Recall'][];
-  /** Called once, with the offset of the recall that the route names. */
-  onLocateFocused: (offset: number) => void;
+  /** Called once, with the offset of the recall that starts expanded. */
+  onLocateExpanded: (offset: number) => void;
 }
 
-function RecallList({ recalls, onLocateFocused }: RecallListProps) {
+function RecallList({ recalls, onLocateExpanded }: RecallListProps) {
   const { campaignId } = useReport().focus;
-  const focusedIndex = Math.max(
-    0,
-    recalls.findIndex((recall) => recall.campaignId === campaignId),
-  );
+  const expandedRecall = selectExpandedRecall(recalls, campaignId);
   // The first recall is in view already, under the caveat that belongs with it.
-  const isLocatedRef = useRef(focusedIndex === 0);
+  const isLocatedRef = useRef(expandedRecall === recalls[0]);
 
-  function handleFocusedLayout({ nativeEvent }: LayoutChangeEvent) {
-    if (!isLocatedRef.current) onLocateFocused(nativeEvent.layout.y);
+  function handleExpandedLayout({ nativeEvent }: LayoutChangeEvent) {
+    if (!isLocatedRef.current) onLocateExpanded(nativeEvent.layout.y);
     isLocatedRef.current = true;
   }
 
@@ -54,12 +52,12 @@ function RecallList({ recalls, onLocateFocused }: RecallListProps) {
         <Caption>{t('report.recalls.caveat')}</Caption>
       </Headline>
       <AgencyButton section="recalls" />
-      {recalls.map((recall, index) => (
+      {recalls.map((recall) => (
         <RecallCard
           key={recall.campaignId}
           recall={recall}
-          isInitiallyExpanded={index === focusedIndex}
-          onLayout={index === focusedIndex ? handleFocusedLayout : undefined}
+          isInitiallyExpanded={recall === expandedRecall}
+          onLayout={recall === expandedRecall ? handleExpandedLayout : undefined}
         />
       ))}
     </>
@@ -76,13 +74,13 @@ export function RecallsSection(): ReactElement {
       section="recalls"
       state={useRecalls(query)}
       scrollRef={scrollRef}
-      skeleton={<SectionSkeleton hasHeadline cardHeights={[50, 220, 76, 76]} />}
+      skeleton={<SectionSkeleton hasHeadline cardHeights={[50, 120, 120, 120]} />}
     >
       {({ recalls }) =>
         recalls.length === 0 ? (
           <NoRecallsCard />
         ) : (
-          <RecallList key={focus.campaignId} recalls={recalls} onLocateFocused={scrollToOffset} />
+          <RecallList key={focus.campaignId} recalls={recalls} onLocateExpanded={scrollToOffset} />
         )
       }
     </SectionPage>

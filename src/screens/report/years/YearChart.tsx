@@ -50,7 +50,7 @@ function YearColumn({ year, complaints, recalls, isSelected, onPress }: YearColu
       <View style={styles.recalls}>
         <YearBar
           height={getBarHeight(recalls, RECALL_BAR_HEIGHT, 12)}
-          color="danger"
+          color={recalls.fraction > 0 ? 'danger' : 'chartBar'}
           barStyle={recalls.barStyle}
           radius={4}
         />
