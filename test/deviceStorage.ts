@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { listRecordKeys } from '../src/services/storage/cacheIndex';
@@ -11,6 +12,11 @@ afterEach(() => AsyncStorage.multiSet.mockImplementation(writeRows));
 
 const countBytes = (rows) =>
   rows.reduce((sum, [key, text]) => sum + Buffer.byteLength(key) + Buffer.byteLength(text), 0);
+
+/** Text that takes about 4/3 of `byteCount` in the response cache. */
+export function buildIncompressibleText(byteCount) {
+  return createHash('shake256', { outputLength: byteCount }).digest('base64');
+}
 
 async function readRows() {
   return AsyncStorage.multiGet(await AsyncStorage.getAllKeys());

@@ -1,10 +1,20 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { restartOffline, waitForCachedRecords } from '../../test/deviceStorage';
-import { buildEntries, buildEntry, ROGUE, storeGarage } from '../../test/factories/garage';
-import { buildYearsResponse, buildYearStat, registerReport } from '../../test/factories/report';
+import {
+  buildIncompressibleText,
+  restartOffline,
+  waitForCachedRecords,
+} from '../../test/deviceStorage';
+import { ACCORD, buildEntries, buildEntry, ROGUE, storeGarage } from '../../test/factories/garage';
+import {
+  buildRatingsResponse,
+  buildYearsResponse,
+  buildYearStat,
+  registerReport,
+} from '../../test/factories/report';
 import { renderWithReport } from '../../test/renderGarage';
 import * as recentLookups from '../screens/home/RecentLookups';
+import { createResponseCache } from '../services/storage/responseCache';
 import { addPendingLookup, recentLookupsStore } from '../store/recentLookupsStore';
 
 const VIN_PATH = `/vin/${ROGUE.vin}`;
@@ -29,6 +39,25 @@ describe('saved cars', () => {
     expect(await screen.findByText('612')).toBeOnTheScreen();
     expect(await screen.findByText(/\$1,400/)).toBeOnTheScreen();
     expect(screen.queryByText("You're offline")).toBeNull();
+  });
+
+  it('still open offline after other reports have filled the cache', async () => {
+    const padding = buildIncompressibleText(680_000);
+    await renderHomeWithSavedCar();
+    await waitForCachedRecords(6);
+    screen.unmount();
+    const cache = createResponseCache(() => new Set());
+    for (const key of ['/a', '/b', '/c', '/d']) {
+      await cache.write({ key, payload: { padding }, fetchedAt: '2027-01-08T12:00:00Z' });
+    }
+    await renderWithReport('Report', ACCORD, {
+      configureApi: (api) => api.respondWith('/ratings', buildRatingsResponse({ padding })),
+    });
+    await waitFor(async () => expect(await cache.listKeys()).not.toContain('/a'));
+
+    await restartOffline('Report', { vin: ROGUE.vin });
+
+    expect(await screen.findByText('612')).toBeOnTheScreen();
   });
 
   it('get only the missing section after a reconnect', async () => {

@@ -40,7 +40,6 @@ export const compare = {
   onGasoline: 'On gasoline',
   bothFuels: 'Gasoline and electricity',
   electricity: 'Electricity',
-  nameWithVin: '{{title}} …{{vinEnding}}',
   cellLabel: '{{name}}, {{row}}: {{value}}',
   retryLabel: '{{cell}}. Retry',
   editLabel: '{{cell}}. Edit',

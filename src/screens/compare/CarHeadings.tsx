@@ -3,8 +3,10 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import { VehicleArt } from '../../components/VehicleArt';
-import { formatCarModel, formatCarName } from '../../services/compare/comparisonText';
+import { formatCarName, formatVinEnding } from '../../services/compare/comparisonText';
 import type { GarageEntry } from '../../services/garage/garageEntry';
+import type { VehicleQuery } from '../../services/vehicle/vehicleQuery';
+import { formatVehicleTitleWithTrim } from '../../services/vehicle/vehicleText';
 import { createThemedStyles, spacing } from '../../theme';
 import type { TableLayout } from './useTableLayout';
 
@@ -35,7 +37,7 @@ export function CarNames({ entries, layout, onPress }: CarNamesProps): ReactElem
   const styles = useStyles();
   return (
     <View style={[styles.names, { paddingHorizontal: layout.rowPadding }]}>
-      <View style={!layout.isStacked && [styles.columns, { gap: layout.columnGap }]}>
+      <View style={[!layout.isStacked && styles.columns, { gap: layout.columnGap }]}>
         {entries.map((entry) => (
           <Touchable
             key={entry.id}
@@ -43,16 +45,41 @@ export function CarNames({ entries, layout, onPress }: CarNamesProps): ReactElem
             onPress={() => onPress(entry)}
             style={!layout.isStacked && styles.column}
           >
-            <AppText variant={layout.isCompact ? 'caption' : 'body'} color="textMuted">
-              {entry.query.year} {entry.query.make}
-            </AppText>
-            <AppText variant={layout.isCompact ? 'captionStrong' : 'heading'}>
-              {formatCarModel(entry, entries)}
-            </AppText>
+            <CarName
+              query={entry.query}
+              vinEnding={formatVinEnding(entry, entries)}
+              isCompact={layout.isCompact}
+            />
           </Touchable>
         ))}
       </View>
     </View>
+  );
+}
+
+interface CarNameProps {
+  query: VehicleQuery;
+  vinEnding: string | null;
+  isCompact: boolean;
+}
+
+/** Long names are cut, because the headings stay on screen while the table scrolls. */
+function CarName({ query, vinEnding, isCompact }: CarNameProps) {
+  const yearAndMake = `${query.year} ${query.make}`;
+  return (
+    <>
+      <AppText variant={isCompact ? 'caption' : 'body'} color="textMuted" numberOfLines={2}>
+        {yearAndMake}
+      </AppText>
+      <AppText variant={isCompact ? 'captionStrong' : 'heading'} numberOfLines={2}>
+        {formatVehicleTitleWithTrim(query).replace(`${yearAndMake} `, '')}
+      </AppText>
+      {vinEnding && (
+        <AppText variant="mono" color="textMuted">
+          {vinEnding}
+        </AppText>
+      )}
+    </>
   );
 }
 

@@ -23,12 +23,13 @@ export function EntrySummary({ entry, isCompact }: EntrySummaryProps): ReactElem
     entry,
     useSettings(({ units }) => units),
   );
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isSmall = isCompact || width / fontScale < NARROW_WINDOW_WIDTH;
   return (
     <View style={styles.row}>
-      <VehicleThumbnail bodyStyle={query.bodyStyle} width={isCompact || isNarrow ? 68 : 96} />
+      <VehicleThumbnail bodyStyle={query.bodyStyle} width={isSmall ? 68 : 96} />
       <View style={styles.text}>
-        <AppText variant={isCompact ? 'bodyStrong' : 'heading'}>
+        <AppText variant={isSmall ? 'bodyStrong' : 'heading'}>
           {formatVehicleTitleWithTrim(query)}
         </AppText>
         <AppText variant={query.vin ? 'mono' : 'caption'} color="textMuted">

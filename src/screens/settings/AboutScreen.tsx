@@ -12,7 +12,6 @@ import { t } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useSettings } from '../../store/settingsStore';
 import { radii, spacing } from '../../theme';
-import { joinParts } from '../../utils/format';
 import { SettingsGroup, SettingsRow } from './SettingsGroup';
 
 const PRIVACY_TOPICS = [
@@ -45,11 +44,13 @@ export function AboutScreen({ navigation }: RootScreenProps<'About'>): ReactElem
           <View style={styles.name}>
             <AppText variant="title">{t('settings.about.name')}</AppText>
             <AppText variant="caption" color="textMuted">
-              {joinParts([
-                t('settings.about.promise'),
-                version && t('settings.about.version', { version }),
-              ])}
+              {t('settings.about.promise')}
             </AppText>
+            {version && (
+              <AppText variant="caption" color="textMuted">
+                {t('settings.about.version', { version })}
+              </AppText>
+            )}
           </View>
         </View>
         <SettingsGroup title={t('settings.about.disclaimerTitle')}>

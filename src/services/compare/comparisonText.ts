@@ -8,18 +8,19 @@ import type { ComparisonRow } from './comparison';
 
 const VIN_ENDING_LENGTH = 6;
 
-/** The car's title, with the end of its VIN if another of `entries` has the same title. */
-export function formatCarName({ query }: GarageEntry, entries: GarageEntry[]): string {
+/** "…800123" if another of `entries` has the same title, and otherwise null. */
+export function formatVinEnding({ query }: GarageEntry, entries: GarageEntry[]): string | null {
   const title = formatVehicleTitleWithTrim(query);
   const isUnique =
     entries.filter((entry) => formatVehicleTitleWithTrim(entry.query) === title).length === 1;
-  if (isUnique || !query.vin) return title;
-  return t('compare.nameWithVin', { title, vinEnding: query.vin.slice(-VIN_ENDING_LENGTH) });
+  return isUnique || !query.vin ? null : `…${query.vin.slice(-VIN_ENDING_LENGTH)}`;
 }
 
-/** The name without its year and make: "Rogue SV". */
-export function formatCarModel(entry: GarageEntry, entries: GarageEntry[]): string {
-  return formatCarName(entry, entries).replace(`${entry.query.year} ${entry.query.make} `, '');
+/** A name that tells the car apart from the other `entries`. */
+export function formatCarName(entry: GarageEntry, entries: GarageEntry[]): string {
+  const title = formatVehicleTitleWithTrim(entry.query);
+  const vinEnding = formatVinEnding(entry, entries);
+  return vinEnding ? `${title} ${vinEnding}` : title;
 }
 
 /** "4 · Park outside". */

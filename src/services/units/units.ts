@@ -5,7 +5,7 @@ export type Units = 'us' | 'metric';
 export const KILOMETERS_PER_MILE = 1.609344;
 export const LITERS_PER_GALLON = 3.785411784;
 
-export function convertMiles(miles: number, units: Units): number {
+function convertMiles(miles: number, units: Units): number {
   return units === 'metric' ? miles * KILOMETERS_PER_MILE : miles;
 }
 

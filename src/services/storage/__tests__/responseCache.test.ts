@@ -1,7 +1,10 @@
-import { createHash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import fc from 'fast-check';
-import { getStoredBytes, limitStorage } from '../../../../test/deviceStorage';
+import {
+  buildIncompressibleText,
+  getStoredBytes,
+  limitStorage,
+} from '../../../../test/deviceStorage';
 import { clearResponseCache, createResponseCache } from '../responseCache';
 
 const buildRecord = (key, text = 'text') => ({
@@ -9,9 +12,6 @@ const buildRecord = (key, text = 'text') => ({
   payload: { text },
   fetchedAt: '2027-01-08T12:00:00Z',
 });
-
-const buildIncompressibleText = (byteCount) =>
-  createHash('shake256', { outputLength: byteCount }).digest('base64');
 
 /** Four of these fit in the cache, and five do not. */
 const LARGE_TEXT = buildIncompressibleText(680_000);
