@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { NavigationContainer } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { measureRenders } from 'reassure';
 import { registerComplaintPages, VEHICLE } from '../../../../test/factories/report';
@@ -9,13 +10,20 @@ import {
   openSection,
   waitUntilLoaded,
 } from '../../../../test/reportScreen';
-import { App } from '../../../App';
+import { AppProviders } from '../../../AppProviders';
+import { RootNavigator } from '../../../navigation/RootNavigator';
 
 const OPTIONS = { runs: 3, beforeEach: () => AsyncStorage.clear() };
 
 function buildApp(services, section) {
   const initialState = { routes: [{ name: 'Report', params: { ...VEHICLE, section } }] };
-  return <App services={services} initialState={initialState} />;
+  return (
+    <AppProviders services={services}>
+      <NavigationContainer initialState={initialState}>
+        <RootNavigator />
+      </NavigationContainer>
+    </AppProviders>
+  );
 }
 
 async function waitForReport() {
