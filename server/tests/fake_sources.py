@@ -21,10 +21,6 @@ class FakeSources(FakeUpstream):
     def add_decode(self, descriptor, decode):
         self.add_json(f"/DecodeVinValues/{descriptor}", build_envelope([decode]))
 
-    def add_vpic_makes(self, vehicle_type, makes):
-        rows = [{"MakeId": 1, "MakeName": make} for make in makes]
-        self.add_json(f"/GetMakesForVehicleType/{vehicle_type}", build_envelope(rows))
-
     def add_vpic_models(self, year, make, models, vehicle_type="passenger car"):
         """Registers `models` for `vehicle_type`. Call `add_empty_lists` for the other types."""
         rows = [{"Make_Name": make, "Model_Name": model} for model in models]

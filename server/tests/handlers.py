@@ -16,25 +16,25 @@ async def hang(_):
     await asyncio.Event().wait()
 
 
-class Gate:
-    """Holds each request until `open` is called, then answers with `body`."""
+class BlockingHandler:
+    """Holds each request until `release` is called, then answers with `body`."""
 
     def __init__(self, body):
         self.request_count = 0
         self._body = body
-        self._is_open = asyncio.Event()
+        self._is_released = asyncio.Event()
         self._arrival = asyncio.Condition()
 
     async def __call__(self, _):
         async with self._arrival:
             self.request_count += 1
             self._arrival.notify_all()
-        await self._is_open.wait()
+        await self._is_released.wait()
         return httpx.Response(200, json=self._body)
 
     async def wait_for_requests(self, request_count):
         async with asyncio.timeout(10), self._arrival:
             await self._arrival.wait_for(lambda: self.request_count >= request_count)
 
-    def open(self):
-        self._is_open.set()
+    def release(self):
+        self._is_released.set()

@@ -5,12 +5,12 @@ from datetime import date, timedelta
 from random import Random
 
 from dev.sources.records import DATA_DIRECTORY, LATEST_RECORD_DATE, read_toml
-from dev.sources.vehicles import Restricted, SampleModel
+from dev.sources.vehicles import ConditionalRecord, SampleModel
 
 MAX_CAMPAIGN_AGE_DAYS = 5 * 365
 
 
-class Defect(Restricted):
+class Defect(ConditionalRecord):
     component: str
     summary: str
     consequence: str

@@ -6,7 +6,7 @@ from random import Random
 from typing import TypeVar
 
 from dev.sources.records import DATA_DIRECTORY, Record, read_toml
-from dev.sources.vehicles import Restricted, SampleModel
+from dev.sources.vehicles import ConditionalRecord, SampleModel
 
 PAGE_SIZE = 25
 TOP_TOPIC_WEIGHT = 32
@@ -15,7 +15,7 @@ FOLLOW_UP_RATE = 0.7
 Item = TypeVar("Item")
 
 
-class Narrative(Restricted):
+class Narrative(ConditionalRecord):
     components: str
     summary: str
     is_crash: bool = False
@@ -24,7 +24,7 @@ class Narrative(Restricted):
     death_count: int = 0
 
 
-class Topic(Restricted):
+class Topic(ConditionalRecord):
     components: str
     weight: float
     narratives: list[str]

@@ -93,7 +93,7 @@ class SampleModel(Record):
         return int(round(self.new_price * YEARLY_VALUE_RETENTION ** (PRICE_YEAR - year), -2))
 
 
-class Restricted(Record):
+class ConditionalRecord(Record):
     """Text that fits only vehicles with one of `powertrains`, from `first_year` on."""
 
     powertrains: set[Powertrain] | None = None

@@ -3,19 +3,31 @@
 from collections.abc import Iterable, Sequence
 from datetime import datetime
 from functools import lru_cache, partial
-from typing import Any, ClassVar
+from typing import Any, ClassVar, TypeVar
 
 import asyncpg
-from sqlalchemy import DateTime, FromClause, MetaData, Text, event
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    FromClause,
+    MetaData,
+    Text,
+    any_,
+    event,
+    literal,
+)
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine, create_async_engine
-from sqlalchemy.orm import DeclarativeBase
+from sqlalchemy.orm import DeclarativeBase, InstrumentedAttribute
 from sqlalchemy.pool import ConnectionPoolEntry
 
 from lotlantern.errors import DatabaseUnavailableError
 
 POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 8
+
+ValueT = TypeVar("ValueT")
 
 
 class Base(DeclarativeBase):
@@ -67,6 +79,13 @@ def connect_without_transaction(engine: AsyncEngine) -> AsyncConnection:
 @lru_cache(maxsize=1)
 def _get_autocommit_engine(engine: AsyncEngine) -> AsyncEngine:
     return engine.execution_options(isolation_level="AUTOCOMMIT")
+
+
+def is_any_of(
+    column: InstrumentedAttribute[ValueT], values: Iterable[ValueT]
+) -> ColumnElement[bool]:
+    """Like `in_`, with one array parameter, since a statement takes at most 32,767 parameters."""
+    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 async def copy_rows(

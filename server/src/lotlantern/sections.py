@@ -11,12 +11,12 @@ from lotlantern.errors import UpstreamError, UpstreamTimeoutError
 from lotlantern.state import AppState
 
 
-class Dated(Protocol):
+class HasFetchTime(Protocol):
     @property
     def fetched_at(self) -> datetime: ...
 
 
-ResultT = TypeVar("ResultT", bound=Dated)
+ResultT = TypeVar("ResultT", bound=HasFetchTime)
 ValueT = TypeVar("ValueT")
 
 
@@ -60,9 +60,9 @@ async def memoize_section(
 
     A stale or incomplete result is not kept, so that the next request can recover.
     """
-    kept_result: ResultT | None = state.cache.memory.get(key)
-    if kept_result is not None and state.cache.is_fresh(kept_result.fetched_at):
-        return kept_result
+    memoized_result: ResultT | None = state.cache.memory.get(key)
+    if memoized_result is not None and state.cache.is_fresh(memoized_result.fetched_at):
+        return memoized_result
     result = await build()
     if isinstance(result, Incomplete):
         return result.value

@@ -1,5 +1,6 @@
 """The vehicle that every report section is asked about."""
 
+from datetime import datetime
 from typing import Annotated, Literal
 
 from fastapi import Query
@@ -50,6 +51,11 @@ class Vehicle(ApiModel):
     drive_type: DriveType | None = None
     displacement_liters: Displacement | None = None
     cylinder_count: CylinderCount | None = None
+
+
+def get_last_model_year(now: datetime) -> int:
+    """A model year can go on sale early in the preceding year, and be filed just before that."""
+    return now.year + 2
 
 
 def build_vehicle_of_year(vehicle: Vehicle, year: int) -> Vehicle:

@@ -7,7 +7,7 @@ from lotlantern.cache.resources import DECODED_VIN
 from tests.civic import CIVIC, DESCRIPTOR, VIN
 from tests.factories import build_complaint, build_decode
 from tests.fake_sources import build_envelope
-from tests.handlers import Gate, answer_with_error, hang
+from tests.handlers import BlockingHandler, answer_with_error, hang
 
 pytestmark = pytest.mark.usefixtures("civic")
 FIRST_FETCH_TIME = "2027-01-10T12:00:00Z"
@@ -103,13 +103,13 @@ async def test_entry_in_an_older_format_is_refetched(client, engine, clock):
 
 
 async def test_no_connection_is_held_during_a_fetch(state, upstream):
-    gate = Gate(build_envelope([build_decode()]))
-    upstream.add_handler(DESCRIPTOR, gate)
+    handler = BlockingHandler(build_envelope([build_decode()]))
+    upstream.add_handler(DESCRIPTOR, handler)
     lookup = asyncio.create_task(state.cache.get(DECODED_VIN, DESCRIPTOR))
 
-    await gate.wait_for_requests(1)
+    await handler.wait_for_requests(1)
     connection_count = state.engine.pool.checkedout()
-    gate.open()
+    handler.release()
     await lookup
 
     assert connection_count == 0

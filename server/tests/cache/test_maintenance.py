@@ -10,7 +10,7 @@ from tests.handlers import answer_with_error
 pytestmark = pytest.mark.usefixtures("civic")
 
 
-async def list_values(engine, query):
+async def fetch_scalars(engine, query):
     async with engine.connect() as connection:
         return list(await connection.scalars(text(query)))
 
@@ -57,8 +57,8 @@ async def test_purge_deletes_expired_entries_with_their_rows(client, state, engi
 
     await purge_cache(state)
 
-    assert await list_values(engine, "SELECT key FROM cache_entries") == ['["epa_prices"]']
-    assert await list_values(engine, "SELECT odi_number FROM complaints") == []
+    assert await fetch_scalars(engine, "SELECT key FROM cache_entries") == ['["epa_prices"]']
+    assert await fetch_scalars(engine, "SELECT odi_number FROM complaints") == []
 
 
 async def test_purge_evicts_the_least_recently_used_beyond_the_limit(
@@ -73,4 +73,4 @@ async def test_purge_evicts_the_least_recently_used_beyond_the_limit(
 
     await purge_cache(state)
 
-    assert await list_values(engine, "SELECT key FROM cache_entries") == ['["epa_prices"]']
+    assert await fetch_scalars(engine, "SELECT key FROM cache_entries") == ['["epa_prices"]']

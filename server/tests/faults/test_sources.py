@@ -8,7 +8,7 @@ import pytest
 from tests.civic import CIVIC, DESCRIPTOR, VIN, register_civic
 from tests.factories import build_decode
 from tests.fake_sources import COMPLAINTS_PATH, RECALLS_PATH, build_envelope
-from tests.handlers import SHORT_TIMEOUT_SECONDS, Gate, answer_with_error, hang
+from tests.handlers import SHORT_TIMEOUT_SECONDS, BlockingHandler, answer_with_error, hang
 
 pytestmark = pytest.mark.usefixtures("civic")
 
@@ -109,15 +109,15 @@ async def test_hanging_source_times_out_and_the_retry_does_not_wait_for_it(
 
 
 async def test_slow_fetch_that_outlives_the_deadline_serves_the_retry(client, upstream, settings):
-    gate = Gate(build_envelope([build_decode()]))
-    upstream.add_handler(DESCRIPTOR, gate)
+    handler = BlockingHandler(build_envelope([build_decode()]))
+    upstream.add_handler(DESCRIPTOR, handler)
     settings.section_timeout_seconds = SHORT_TIMEOUT_SECONDS
     # On a slow machine, the deadline can pass before the fetch starts.
-    while gate.request_count == 0:
+    while handler.request_count == 0:
         slow_response = await get_section(client, "vin")
     settings.section_timeout_seconds = 10
     upstream.add_handler(DESCRIPTOR, hang)
-    gate.open()
+    handler.release()
 
     response = await get_section(client, "vin")
 

@@ -6,7 +6,7 @@ from sqlalchemy import text
 
 from tests.civic import CIVIC, VIN
 from tests.fake_sources import RECALLS_PATH, build_envelope
-from tests.handlers import Gate
+from tests.handlers import BlockingHandler
 
 pytestmark = pytest.mark.usefixtures("civic")
 
@@ -31,15 +31,15 @@ async def test_50_shoppers_cause_the_upstream_requests_of_one(client, upstream):
 
 
 async def test_cold_recalls_do_not_queue_behind_the_other_years(client, upstream):
-    gate = Gate(build_envelope([]))
-    upstream.add_handler("/products/vehicle/models", gate)
+    handler = BlockingHandler(build_envelope([]))
+    upstream.add_handler("/products/vehicle/models", handler)
     for year in range(2010, 2020):
-        upstream.add_handler(RECALLS_PATH, gate, modelYear=year)
+        upstream.add_handler(RECALLS_PATH, handler, modelYear=year)
     years_request = asyncio.create_task(client.get("/years", params=CIVIC))
-    await gate.wait_for_requests(14)
+    await handler.wait_for_requests(14)
 
     response = await client.get("/recalls", params=CIVIC | {"year": 2022})
-    gate.open()
+    handler.release()
     await years_request
 
     assert len(response.json()["recalls"]) == 1

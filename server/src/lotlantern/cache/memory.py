@@ -46,14 +46,14 @@ class MemoryCache:
     async def get_or_load(self, key: Hashable, load: Callable[[], Awaitable[ValueT]]) -> ValueT:
         """Concurrent misses share one `load()`. A result of None is not kept."""
 
-        async def load_and_keep() -> ValueT:
+        async def load_and_store() -> ValueT:
             loaded_value = await load()
             if loaded_value is not None:
                 self.set(key, loaded_value)
             return loaded_value
 
         value: ValueT | None = self.get(key)
-        return await self.share_load(key, load_and_keep) if value is None else value
+        return await self.share_load(key, load_and_store) if value is None else value
 
     async def close(self) -> None:
         await self._loads.close()

@@ -16,7 +16,6 @@ _NAMES = TypeAdapter(list[str])
 DECODED_VIN = Resource(
     "decoded_vin", TypeAdapter(vpic_decode.DecodedVin), vpic_decode.fetch_decoded_vin
 )
-VPIC_MAKES = Resource("vpic_makes", _NAMES, vpic.fetch_makes)
 VPIC_MODELS = Resource("vpic_models", _NAMES, vpic.fetch_models)
 PRODUCT_MAKES = Resource("product_makes", _NAMES, nhtsa_products.fetch_makes)
 PRODUCT_MODELS = Resource("product_models", _NAMES, nhtsa_products.fetch_models)
@@ -36,7 +35,6 @@ EPA_PRICES = Resource("epa_prices", TypeAdapter(epa.EpaPrices), epa.fetch_prices
 
 SOURCE_RESOURCES: tuple[Resource[..., Any], ...] = (
     DECODED_VIN,
-    VPIC_MAKES,
     VPIC_MODELS,
     PRODUCT_MAKES,
     PRODUCT_MODELS,

@@ -69,14 +69,14 @@ class UpstreamCache:
         if stored is None or not self.is_fresh(stored.fetched_at):
             stored = await self._reads.run(key, partial(self._read, resource, key))
             # A fetch of the same key may have finished during the read.
-            remembered = self.memory.get(key)
-            if remembered and self.is_fresh(remembered.fetched_at):
-                stored = remembered
+            memory_entry = self.memory.get(key)
+            if memory_entry and self.is_fresh(memory_entry.fetched_at):
+                stored = memory_entry
         if stored is None or self._clock() - stored.fetched_at > MAX_STALE_AGE:
             return await self.refresh(resource, key)
         if self.is_fresh(stored.fetched_at):
             return stored
-        return await self._refresh_or_keep(resource, key, stored)
+        return await self._refresh_or_serve_stale(resource, key, stored)
 
     async def refresh(self, resource: Resource[..., ValueT], key: str) -> Fetched[ValueT]:
         return await self._fetches.run(key, partial(self._fetch, resource, key))
@@ -95,7 +95,7 @@ class UpstreamCache:
         await self._reads.close()
         await self._fetches.close()
 
-    async def _refresh_or_keep(
+    async def _refresh_or_serve_stale(
         self, resource: Resource[..., ValueT], key: str, stale: Fetched[ValueT]
     ) -> Fetched[ValueT]:
         timeout_seconds = self._settings.section_timeout_seconds * _REFETCH_SHARE_OF_DEADLINE

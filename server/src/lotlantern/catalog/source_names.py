@@ -20,7 +20,7 @@ from lotlantern.matching import get_canonical_make, list_source_makes
 from lotlantern.recalls.name_index import filter_known_makes
 from lotlantern.sources.vpic import VehicleType
 from lotlantern.state import AppState
-from lotlantern.vehicle import Vehicle
+from lotlantern.vehicle import Vehicle, get_last_model_year
 
 # (make, model) pairs, in the source's spelling.
 SourceNames = Fetched[list[tuple[str, str]]]
@@ -54,7 +54,7 @@ async def list_vpic_names(state: AppState, vehicle: Vehicle) -> SourceNames:
 
 
 async def list_epa_makes(state: AppState, year: int) -> Fetched[list[str]]:
-    if year > state.clock().year + 2:
+    if year > get_last_model_year(state.clock()):
         return Fetched([], state.clock())
     return await state.cache.get(EPA_MAKES, year)
 

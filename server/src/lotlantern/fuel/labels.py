@@ -36,7 +36,7 @@ def build_labels(vehicle: Vehicle, records: list[EpaVehicle]) -> list[str]:
         pairs = list(zip(labels, map(describe, records), strict=True))
         detail_counts = Counter(label for label, _ in set(pairs))
         labels = [
-            _join(label, text) if detail_counts[label] > 1 else label for label, text in pairs
+            _join_parts(label, text) if detail_counts[label] > 1 else label for label, text in pairs
         ]
     return labels
 
@@ -44,7 +44,7 @@ def build_labels(vehicle: Vehicle, records: list[EpaVehicle]) -> list[str]:
 def _build_label(vehicle: Vehicle, record: EpaVehicle) -> str:
     words = list_distinguishing_words(vehicle, record.model)
     version = " ".join(word for word in words if not _REDUNDANT_WORD.fullmatch(word))
-    return _join(
+    return _join_parts(
         _DOOR_CODE.sub(r"\1-door", format_words(version)).strip(" -"),
         (get_drive_type(record) or "").upper(),
         _describe_engine(record),
@@ -96,5 +96,5 @@ def _describe_economy(record: EpaVehicle) -> str:
     return f"{record.city:g} city, {record.highway:g} highway, {record.combined:g} combined"
 
 
-def _join(*parts: str) -> str:
+def _join_parts(*parts: str) -> str:
     return " · ".join(filter(None, parts))

@@ -32,8 +32,8 @@ async def _build_fuel(state: AppState, parameters: FuelParameters) -> FuelRespon
     )
     items = configurations.items
     # An id of another model or year is ignored, and never sent upstream.
-    chosen = next((c for c in items if c.record.vehicle_id == parameters.fuel_vehicle_id), None)
-    selected = chosen or _find_best_fit(vehicle, items)
+    requested = next((c for c in items if c.record.vehicle_id == parameters.fuel_vehicle_id), None)
+    selected = requested or _find_best_fit(vehicle, items)
     # A full-size pickup of unknown size with an engine that EPA lacks is a heavy-duty one.
     is_unrated = selected is None and (
         is_heavy_duty(vehicle) or (bool(items) and is_full_size_pickup(vehicle))
@@ -43,7 +43,7 @@ async def _build_fuel(state: AppState, parameters: FuelParameters) -> FuelRespon
     return FuelResponse(
         configuration=build_fuel_economy(selected.record, selected.label) if selected else None,
         options=[FuelOption(fuel_vehicle_id=c.record.vehicle_id, label=c.label) for c in items],
-        combined_range=_find_combined_range(vehicle, items) if selected and not chosen else None,
+        combined_range=_find_combined_range(vehicle, items) if selected and not requested else None,
         is_heavy_duty=is_unrated,
         prices=FuelPrices(**prices.value.model_dump()),
         is_model_matched=bool(items) or is_unrated,

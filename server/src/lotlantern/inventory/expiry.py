@@ -9,6 +9,7 @@ from pathlib import Path
 from sqlalchemy import delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncEngine
 
+from lotlantern.database import is_any_of
 from lotlantern.inventory.dealers import lock_inventory
 from lotlantern.inventory.models import (
     EXPIRY_CUTOFF,
@@ -16,7 +17,6 @@ from lotlantern.inventory.models import (
     ListingRow,
     PhotoRow,
     PhotoUrlRow,
-    is_any_of,
 )
 from lotlantern.state import AppState
 

@@ -1,52 +1,33 @@
 """Dealers, their listings and the listings' photos."""
 
-from collections.abc import Iterable
-from datetime import UTC, datetime, timedelta
-from typing import TypeVar
+from datetime import datetime, timedelta
 from uuid import UUID, uuid5
 
 from sqlalchemy import (
     ARRAY,
-    ColumnElement,
     DateTime,
     ForeignKey,
     ForeignKeyConstraint,
     Index,
     Text,
     UniqueConstraint,
-    any_,
     bindparam,
-    literal,
 )
-from sqlalchemy.orm import InstrumentedAttribute, Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column
 
 from lotlantern.database import Base
 
 LISTING_LIFETIME = timedelta(days=14)
 # Takes the statement parameter `now`.
 EXPIRY_CUTOFF = bindparam("now", type_=DateTime(timezone=True)) - LISTING_LIFETIME
-# 17-character VINs start with model year 1981.
-MIN_MODEL_YEAR = 1981
 # Applies to a listing's feed photos and to its uploads separately.
 MAX_PHOTOS_PER_LISTING = 30
-_Value = TypeVar("_Value")
 _LISTING_NAMESPACE = UUID("6f1d0c52-8f0b-4a4e-9a57-3c1e7d2b9a10")
-
-
-def get_max_model_year() -> int:
-    return datetime.now(UTC).year + 2
 
 
 def build_listing_id(vin: str) -> UUID:
     """Derive the id from `vin`, so that it is stable across imports and a VIN is listed once."""
     return uuid5(_LISTING_NAMESPACE, vin)
-
-
-def is_any_of(
-    column: InstrumentedAttribute[_Value], values: Iterable[_Value]
-) -> ColumnElement[bool]:
-    """Like `in_`, with one array parameter, since a statement takes at most 32,767 parameters."""
-    return column == any_(literal(list(values), ARRAY(column.type)))
 
 
 class DealerRow(Base):

@@ -8,8 +8,9 @@ from sqlalchemy import RowMapping, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncConnection
 
+from lotlantern.database import is_any_of
 from lotlantern.inventory.feed.cars import Feed, FeedCar
-from lotlantern.inventory.models import DealerRow, ListingRow, build_listing_id, is_any_of
+from lotlantern.inventory.models import DealerRow, ListingRow, build_listing_id
 from lotlantern.inventory.photos.galleries import update_feed_galleries
 from lotlantern.inventory.photos.known_urls import PhotoNames
 from lotlantern.inventory.schemas import ListingChanges

@@ -4,7 +4,6 @@ from uuid import UUID
 
 from lotlantern.database import connect_without_transaction
 from lotlantern.errors import NotFoundError
-from lotlantern.inventory.models import MIN_MODEL_YEAR, get_max_model_year
 from lotlantern.listings.details import build_listing, load_details
 from lotlantern.listings.geography import build_origin_parameters
 from lotlantern.listings.makes import load_listed_makes
@@ -19,6 +18,7 @@ from lotlantern.listings.schemas import (
 from lotlantern.listings.search_query import PAGE_SIZE, build_search_statement
 from lotlantern.matching import build_model_key, format_make
 from lotlantern.state import AppState
+from lotlantern.vehicle import FIRST_MODEL_YEAR, get_last_model_year
 
 MAX_RADIUS_MILES = 250
 
@@ -30,8 +30,8 @@ async def build_model_filters(
         makes = [parameters.make]
     else:
         makes = [listed.make for listed in (await find_listed_makes(state)).makes]
-    first_year = parameters.year_from or MIN_MODEL_YEAR
-    last_year = parameters.year_to or get_max_model_year()
+    first_year = parameters.year_from or FIRST_MODEL_YEAR
+    last_year = parameters.year_to or get_last_model_year(state.clock())
     return {
         "model_keys": [
             build_model_key(make, model, parameters.series, powertrain=parameters.powertrain)

@@ -4,7 +4,7 @@ from lotlantern.matching.display import complete_truncated_model
 from lotlantern.matching.hints import HALF_TON_SIZE, SIZED_FAMILIES, parse_hinted_name
 from lotlantern.vehicle import Powertrain
 
-_MAXIMUM_KEY_LENGTH = 200
+_MAX_KEY_LENGTH = 200
 
 
 def build_model_key(
@@ -24,4 +24,4 @@ def build_model_key(
     size = min(name.numbers, default=HALF_TON_SIZE)
     suffix = f"-{size}" if name.family in SIZED_FAMILIES and size != HALF_TON_SIZE else ""
     key = f"{name.make}:{name.derived_model or name.family}{suffix}"
-    return key.lower()[:_MAXIMUM_KEY_LENGTH]
+    return key.lower()[:_MAX_KEY_LENGTH]

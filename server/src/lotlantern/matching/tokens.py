@@ -7,7 +7,7 @@ from typing import TypeVar
 
 from lotlantern.vehicle import BodyStyle, CabType, DriveType, Powertrain
 
-T = TypeVar("T")
+MeaningT = TypeVar("MeaningT")
 Tokens = tuple[str, ...]
 
 # Letters and digits separate ("F150" is F, 150), except in drive and door codes.
@@ -61,10 +61,10 @@ def list_prefixes(tokens: Tokens) -> list[str]:
     return list(accumulate(tokens))
 
 
-def find_meaning(table: dict[T, set[str]], tokens: Iterable[str]) -> T | None:
+def find_meaning(table: dict[MeaningT, set[str]], tokens: Iterable[str]) -> MeaningT | None:
     token_set = set(tokens)
     return next((meaning for meaning, words in table.items() if words & token_set), None)
 
 
-def collect_tokens(table: dict[T, set[str]]) -> frozenset[str]:
+def collect_tokens(table: dict[MeaningT, set[str]]) -> frozenset[str]:
     return frozenset().union(*table.values())

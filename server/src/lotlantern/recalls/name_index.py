@@ -12,6 +12,7 @@ from lotlantern.database import connect_without_transaction
 from lotlantern.errors import UpstreamError
 from lotlantern.recalls.models import IndexedRecallName, RecallNameIndexBuild
 from lotlantern.state import AppState
+from lotlantern.vehicle import get_last_model_year
 
 ModelsByYear = dict[int, list[str]]
 
@@ -47,8 +48,7 @@ async def filter_known_makes(state: AppState, year: int, makes: Iterable[str]) -
     A make is known if it ever had a recall, or else if NHTSA lists it for `year`. This keeps
     made-up makes and years out of the cache and away from the sources.
     """
-    # A model year can go on sale early in the preceding year, and be filed just before that.
-    if year > state.clock().year + 2:
+    if year > get_last_model_year(state.clock()):
         return []
     return [
         make

@@ -19,7 +19,7 @@ from lotlantern.recalls.schemas import RecallsResponse
 from lotlantern.sections import memoize_section
 from lotlantern.sources.nhtsa_recalls import RecallRecord
 from lotlantern.state import AppState
-from lotlantern.vehicle import Vehicle
+from lotlantern.vehicle import Vehicle, get_last_model_year
 
 _ResultsByName = dict[NameMatch, Fetched[list[RecallRecord]]]
 
@@ -67,7 +67,7 @@ async def _has_indexed_spelling(state: AppState, vehicle: Vehicle) -> bool:
     """Only a spelling that a source lists is sent upstream. This bounds the cache."""
     make, model = _get_own_spelling(vehicle)
     models_by_year = await get_models_by_year(state, make) or {}
-    is_plausible_year = vehicle.year <= state.clock().year + 2
+    is_plausible_year = vehicle.year <= get_last_model_year(state.clock())
     return is_plausible_year and any(model in models for models in models_by_year.values())
 
 

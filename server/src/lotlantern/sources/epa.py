@@ -22,10 +22,7 @@ _OptionalText = OrNone[NonEmptyText]
 
 
 class EpaOption(SourceModel):
-    """`label` is EPA's text, such as "Auto (S8), 4 cyl, 2.5 L, Turbo"."""
-
     vehicle_id: str = Field(alias="value", pattern=r"^[0-9]{1,9}$")
-    label: str = Field(alias="text")
 
 
 class EpaVehicle(SourceModel):
@@ -35,7 +32,6 @@ class EpaVehicle(SourceModel):
     year: int
     make: str
     model: str
-    base_model: Annotated[_OptionalText, Field(alias="baseModel")] = None
     city: _PositiveFloat = Field(alias="city08")
     highway: _PositiveFloat = Field(alias="highway08")
     combined: _PositiveFloat = Field(alias="comb08")
@@ -47,9 +43,7 @@ class EpaVehicle(SourceModel):
     kwh_per_100_miles: Annotated[_OptionalFloat, Field(alias="combE")] = None
     range_miles: Annotated[_OptionalInt, Field(alias="range")] = None
     secondary_range_miles: Annotated[_OptionalInt, Field(alias="rangeA")] = None
-    plug_in_combined: Annotated[_OptionalFloat, Field(alias="phevComb")] = None
     electric_share: Annotated[_OptionalFloat, Field(alias="combinedUF")] = None
-    is_blended: Annotated[OrNone[bool], Field(alias="phevBlended")] = None
     displacement_liters: Annotated[_OptionalFloat, Field(alias="displ")] = None
     cylinder_count: Annotated[_OptionalInt, Field(alias="cylinders")] = None
     transmission: Annotated[_OptionalText, Field(alias="trany")] = None
@@ -57,7 +51,6 @@ class EpaVehicle(SourceModel):
     turbocharger: Annotated[_OptionalText, Field(alias="tCharger")] = None
     supercharger: Annotated[_OptionalText, Field(alias="sCharger")] = None
     engine_description: Annotated[_OptionalText, Field(alias="eng_dscr")] = None
-    size_class: Annotated[_OptionalText, Field(alias="VClass")] = None
 
 
 class EpaPrices(SourceModel):

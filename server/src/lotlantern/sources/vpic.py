@@ -1,4 +1,4 @@
-"""vPIC's lists of makes and models."""
+"""vPIC's lists of models."""
 
 from typing import Literal
 from urllib.parse import quote
@@ -13,19 +13,9 @@ VehicleType = Literal["passenger car", "multipurpose passenger vehicle", "truck"
 JSON_FORMAT = {"format": "json"}
 
 
-class _MakeRow(SourceModel):
-    make: NonEmptyText = Field(alias="MakeName")
-
-
 class _ModelRow(SourceModel):
     make: NonEmptyText = Field(alias="Make_Name")
     model: NonEmptyText = Field(alias="Model_Name")
-
-
-async def fetch_makes(sources: Sources, vehicle_type: VehicleType) -> list[str]:
-    path = f"/vehicles/GetMakesForVehicleType/{quote(vehicle_type)}"
-    rows = parse_results(await sources.vpic.get(path, JSON_FORMAT), _MakeRow)
-    return sorted({row.make.strip() for row in rows})
 
 
 async def fetch_models(

@@ -31,7 +31,10 @@ async def _build_years(
     last_year = min(vehicle.year + LATER_YEAR_COUNT, now.year + 1)
     deadline = compute_deadline(state)
     lookups = await asyncio.gather(
-        *(_look_up(state, vehicle, year, deadline) for year in range(first_year, last_year + 1))
+        *(
+            _look_up_with_priority(state, vehicle, year, deadline)
+            for year in range(first_year, last_year + 1)
+        )
     )
     sections = [section for lookup in lookups for section in lookup.list_sections()]
     errors = [error for lookup in lookups for error in lookup.list_errors()]
@@ -46,7 +49,9 @@ async def _build_years(
     return Incomplete(response) if errors else response
 
 
-async def _look_up(state: AppState, vehicle: Vehicle, year: int, deadline: float) -> YearLookup:
+async def _look_up_with_priority(
+    state: AppState, vehicle: Vehicle, year: int, deadline: float
+) -> YearLookup:
     # The selected year keeps its hints and its priority: /recalls and /complaints share its work.
     if year == vehicle.year:
         return await look_up_year(state, vehicle, year, deadline)

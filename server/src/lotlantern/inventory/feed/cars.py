@@ -6,11 +6,13 @@ from dataclasses import dataclass, field
 
 from pydantic import HttpUrl, TypeAdapter, ValidationError
 
+from lotlantern.clock import get_utc_now
 from lotlantern.inventory.feed.columns import Column
 from lotlantern.inventory.feed.numbers import parse_mileage, parse_number, parse_price
 from lotlantern.inventory.feed.table import VIN_PATTERN, Record, read_records
-from lotlantern.inventory.models import MAX_PHOTOS_PER_LISTING, MIN_MODEL_YEAR, get_max_model_year
+from lotlantern.inventory.models import MAX_PHOTOS_PER_LISTING
 from lotlantern.inventory.schemas import BadRow
+from lotlantern.vehicle import FIRST_MODEL_YEAR, get_last_model_year
 
 MAX_NAME_LENGTH = 80
 MAX_TRIM_LENGTH = 200
@@ -79,9 +81,9 @@ def find_vin(record: Record) -> str | None:
 def read_year(record: Record) -> int:
     text = record.get_value(Column.YEAR)
     year = parse_number(text)
-    max_year = get_max_model_year()
-    if year is None or not MIN_MODEL_YEAR <= year <= max_year or year % 1:
-        raise ValueError(f"year {text!r} is not between {MIN_MODEL_YEAR} and {max_year}")
+    last_year = get_last_model_year(get_utc_now())
+    if year is None or not FIRST_MODEL_YEAR <= year <= last_year or year % 1:
+        raise ValueError(f"year {text!r} is not between {FIRST_MODEL_YEAR} and {last_year}")
     return int(year)
 
 

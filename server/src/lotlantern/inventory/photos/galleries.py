@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from lotlantern.database import copy_rows
+from lotlantern.database import copy_rows, is_any_of
 from lotlantern.inventory.feed.cars import FeedCar
-from lotlantern.inventory.models import PhotoRow, is_any_of
+from lotlantern.inventory.models import PhotoRow
 from lotlantern.inventory.photos.known_urls import PhotoNames
 
 # The photo names of each listing id, in gallery order.

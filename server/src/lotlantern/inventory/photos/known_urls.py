@@ -5,8 +5,8 @@ import asyncio
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 
-from lotlantern.database import connect_without_transaction
-from lotlantern.inventory.models import PhotoUrlRow, is_any_of
+from lotlantern.database import connect_without_transaction, is_any_of
+from lotlantern.inventory.models import PhotoUrlRow
 from lotlantern.inventory.photos.storage import touch_photo
 from lotlantern.state import AppState
 
