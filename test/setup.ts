@@ -1,3 +1,4 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { cleanupAsync, configure } from '@testing-library/react-native';

@@ -21,6 +21,7 @@ export const listings = {
   location: {
     title: 'Location',
     change: 'Change location: {{location}}',
+    current: 'Searching from: {{location}}',
     notSet: 'Not set',
     device: 'Near you',
     promptTitle: 'Find cars near you',

@@ -1,37 +1,40 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../components/IconButton';
+import { AppText } from '../../components/AppText';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { TabHeader } from '../../components/TabHeader';
-import { t } from '../../i18n';
 import { spacing } from '../../theme';
 
 interface ListingsHeaderProps {
   title: string;
   subtitle?: string;
+  /** Without it, the header is a tab's. */
   onBack?: () => void;
   children?: ReactNode;
 }
 
-export function ListingsHeader({ onBack, ...props }: ListingsHeaderProps): ReactElement {
-  return (
-    <View style={styles.row}>
-      {onBack && (
-        <IconButton
-          icon="chevron-left"
-          label={t('common.back')}
-          onPress={onBack}
-          style={styles.back}
-        />
-      )}
-      <View style={styles.titles}>
-        <TabHeader {...props} />
+export function ListingsHeader({ onBack, subtitle, ...props }: ListingsHeaderProps): ReactElement {
+  if (!onBack) {
+    return (
+      <View style={styles.tab}>
+        <TabHeader subtitle={subtitle} {...props} />
       </View>
+    );
+  }
+  const caption = subtitle && (
+    <AppText variant="caption" color="textMuted" numberOfLines={1}>
+      {subtitle}
+    </AppText>
+  );
+  return (
+    <View style={styles.stack}>
+      <ScreenHeader subtitle={caption} onBack={onBack} {...props} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginHorizontal: 6, marginTop: spacing.sm },
-  back: { marginRight: -10 },
-  titles: { flex: 1, minHeight: 48, justifyContent: 'center', paddingHorizontal: 10 },
+  tab: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
+  // Brings the end of the bar, which suits icon buttons, to the screen margin.
+  stack: { paddingRight: 10 },
 });

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
 import { SavedBanner } from '../../components/SavedBanner';
 import { useDeviceLocationSync } from '../../hooks/useDeviceLocation';
 import { useListings } from '../../hooks/useListings';
@@ -12,7 +11,7 @@ import {
   type ListingSubject,
   type SortOrder,
 } from '../../services/listings/filters';
-import { formatPlaceName, type SearchLocation } from '../../services/listings/searchLocation';
+import type { SearchLocation } from '../../services/listings/searchLocation';
 import { formatModelName } from '../../services/vehicle/vehicleText';
 import { useSettings } from '../../store/settingsStore';
 import { spacing } from '../../theme';
@@ -20,6 +19,7 @@ import { joinParts } from '../../utils/format';
 import { EmptyListings } from './EmptyListings';
 import { ListingList } from './ListingList';
 import { ListingsHeader } from './ListingsHeader';
+import { LocationButton } from './LocationButton';
 import { LocationPrompt } from './LocationPrompt';
 import { LocationSheet } from './LocationSheet';
 import { FilterBar } from './filters/FilterBar';
@@ -71,13 +71,7 @@ function SearchResults({ subject, bottomPadding, onBack, location }: SearchResul
         subtitle={joinParts([carCount, t(`listings.sort.${sort}`)])}
         onBack={onBack}
       >
-        <Chip
-          icon="location-dot"
-          label={formatPlaceName(location)}
-          aria-label={t('listings.location.change', { location: formatPlaceName(location) })}
-          onPress={() => setIsLocationSheetOpen(true)}
-          style={styles.locationChip}
-        />
+        <LocationButton location={location} onPress={() => setIsLocationSheetOpen(true)} />
       </ListingsHeader>
       <View style={styles.controls}>
         <FilterBar criteria={criteria} onFiltersChange={setFilters} onSortChange={setSort} />
@@ -103,6 +97,5 @@ function SearchResults({ subject, bottomPadding, onBack, location }: SearchResul
 }
 
 const styles = StyleSheet.create({
-  locationChip: { maxWidth: '46%' },
   controls: { gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: 6 },
 });

@@ -11,7 +11,7 @@ import {
 const POSITION_TIMEOUT_MS = 10_000;
 const MAX_POSITION_AGE_MS = 5 * 60 * 1000;
 
-export type LocationPermission = 'granted' | 'denied' | 'undetermined';
+type LocationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface Coordinates {
   lat: number;
