@@ -12,6 +12,14 @@ def answer_with_error(_):
     return httpx.Response(500, text="Internal Server Error")
 
 
+def answer_with_oversized_body(_):
+    async def generate_chunks():
+        while True:
+            yield b" " * 1_000_000
+
+    return httpx.Response(200, content=generate_chunks())
+
+
 async def hang(_):
     await asyncio.Event().wait()
 

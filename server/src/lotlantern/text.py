@@ -23,6 +23,8 @@ _COMMON_WORDS = frozenset(
 # The first two alternatives keep "F-150", "CR-V" and "A/C" whole.
 _WORD = re.compile(r"[A-Z]{1,2}-(?:[0-9]+|[A-Z]\b)|A/C\b|[A-Z0-9]+")
 _SENTENCE_START = re.compile(r"(?:^(?:TL\* ?)?|[.!?] )[\"'(*]*[a-z]")
+# These two months are also verbs.
+_AMBIGUOUS_MONTH = re.compile(r"\b(?:march|may)(?= [0-9])")
 _MIN_UPPERCASE_SHARE = 0.8
 
 
@@ -47,6 +49,7 @@ def convert_to_sentence_case(text: str, names: tuple[str, ...] = ()) -> str:
         return spellings.get(word) or (word.lower() if word.isalpha() else word)
 
     words = _WORD.sub(spell_word, text.upper())
+    words = _AMBIGUOUS_MONTH.sub(lambda match: match[0].capitalize(), words)
     return _SENTENCE_START.sub(lambda match: match[0].upper(), words)
 
 

@@ -74,3 +74,14 @@ async def test_purge_evicts_the_least_recently_used_beyond_the_limit(
     await purge_cache(state)
 
     assert await fetch_scalars(engine, "SELECT key FROM cache_entries") == ['["epa_prices"]']
+
+
+async def test_complaints_purged_under_a_worker_fail_once_and_never_read_as_none(client, state):
+    parameters = CIVIC | {"component": "steering"}
+    await client.get("/complaints", params=parameters)
+    await state.cache.clear()
+
+    failed_response = await client.get("/complaints", params=parameters)
+    retry_response = await client.get("/complaints", params=parameters)
+
+    assert (failed_response.status_code, retry_response.json()["filteredCount"]) == (502, 3)

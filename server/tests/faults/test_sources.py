@@ -6,9 +6,15 @@ import httpx
 import pytest
 
 from tests.civic import CIVIC, DESCRIPTOR, VIN, register_civic
-from tests.factories import build_decode
+from tests.factories import build_complaint, build_decode
 from tests.fake_sources import COMPLAINTS_PATH, RECALLS_PATH, build_envelope
-from tests.handlers import SHORT_TIMEOUT_SECONDS, BlockingHandler, answer_with_error, hang
+from tests.handlers import (
+    SHORT_TIMEOUT_SECONDS,
+    BlockingHandler,
+    answer_with_error,
+    answer_with_oversized_body,
+    hang,
+)
 
 pytestmark = pytest.mark.usefixtures("civic")
 
@@ -36,14 +42,6 @@ ROUTES = [
 
 def refuse_connection(_):
     raise httpx.ConnectError("Connection refused")
-
-
-def answer_with_oversized_body(_):
-    async def generate_chunks():
-        while True:
-            yield b" " * 1_000_000
-
-    return httpx.Response(200, content=generate_chunks())
 
 
 def answer_with_renamed_fields(_):
@@ -132,3 +130,31 @@ async def test_fetch_is_abandoned_after_its_own_timeout(client, upstream, settin
     response = await get_section(client, "vin")
 
     assert response.status_code == 504
+
+
+async def test_complaint_list_shorter_than_its_count_fails(client, upstream):
+    upstream.add_json(COMPLAINTS_PATH, {"count": 455, "results": [build_complaint()]})
+
+    assert (await get_section(client, "complaints")).status_code == 502
+
+
+@pytest.mark.parametrize("fault", FAULTS)
+async def test_failed_price_list_keeps_the_mpg_and_is_retried(client, upstream, fault):
+    upstream.add_handler("/fuelprices", FAULTS[fault])
+
+    body = (await get_section(client, "fuel")).json()
+    register_civic(upstream)
+    retry_body = (await get_section(client, "fuel")).json()
+
+    assert (body["configuration"]["combined"], set(body["prices"].values())) == (34, {None})
+    assert retry_body["prices"]["regular"] == 3.5
+
+
+async def test_hanging_price_list_keeps_the_mpg(client, upstream, settings):
+    await client.get("/catalog/trims", params=CIVIC)
+    upstream.add_handler("/fuelprices", hang)
+    settings.section_timeout_seconds = 5 * SHORT_TIMEOUT_SECONDS
+
+    body = (await get_section(client, "fuel")).json()
+
+    assert (body["configuration"]["combined"], body["prices"]["regular"]) == (34, None)

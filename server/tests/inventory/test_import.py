@@ -7,6 +7,7 @@ from sqlalchemy.exc import DBAPIError
 from lotlantern.inventory import snapshot
 from lotlantern.inventory.errors import FeedTooSmallError
 from lotlantern.inventory.service import import_feed
+from tests.handlers import BlockingHandler
 from tests.inventory.factories import (
     add_dealer,
     build_car,
@@ -147,3 +148,34 @@ async def test_killed_import_leaves_the_previous_inventory_whole(state, client, 
         await import_cars(state, build_cars(3, start=2, Price=9000))
 
     assert await search(client) == before
+
+
+async def test_model_that_continues_in_the_trim_is_listed_as_that_model(state, client):
+    await import_cars(state, [build_car(1), build_car(2, Trim="Sport SV")])
+
+    assert await list_serial_numbers(client, make="Nissan", model="Rogue") == [1]
+    listing = await get_only_listing(client, make="Nissan", model="Rogue Sport")
+    assert (listing["model"], listing["trim"]) == ("Rogue Sport", "SV")
+
+
+async def test_feed_of_exactly_half_the_inventory_is_applied(state, client):
+    await import_cars(state, build_cars(4))
+
+    await import_cars(state, build_cars(2))
+
+    assert await list_serial_numbers(client) == [1, 2]
+
+
+async def test_feed_is_refused_if_the_inventory_grew_during_its_downloads(state, client, upstream):
+    handler = BlockingHandler({})
+    upstream.add_handler("/1.jpg", handler)
+    car = build_car(Photos="https://photos.test/1.jpg")
+    small_import = asyncio.create_task(import_cars(state, [car]))
+    await handler.wait_for_requests(1)
+    await import_cars(state, build_cars(5))
+
+    handler.release()
+
+    with pytest.raises(FeedTooSmallError):
+        await small_import
+    assert await list_serial_numbers(client) == [1, 2, 3, 4, 5]

@@ -38,3 +38,8 @@ def test_make_is_spelled_as_its_manufacturer_does(text, expected):
 )
 def test_model_is_spelled_as_its_manufacturer_does(text, expected):
     assert format_model(text) == expected
+
+
+@pytest.mark.parametrize("name", ["xD", "Scion xB", "Titan XD", "Santa Fe Sport", "Forte FE"])
+def test_case_of_a_short_word_depends_on_its_model(name):
+    assert format_model(name.upper()) == name

@@ -1,6 +1,6 @@
 import pytest
 
-from lotlantern.matching import build_model_key
+from lotlantern.matching import build_model_key, complete_model_from_trim
 
 
 @pytest.mark.parametrize(
@@ -43,3 +43,19 @@ def test_feed_and_report_names_share_a_key(feed, report):
 )
 def test_different_models_have_different_keys(make, first, second):
     assert build_model_key(make, first) != build_model_key(make, second)
+
+
+@pytest.mark.parametrize(
+    ("make", "model", "trim", "expected"),
+    [
+        ("Nissan", "Rogue", "Sport SV", ("Rogue Sport", "SV")),
+        ("FORD", "F150", "LIGHTNING", ("F150 LIGHTNING", "")),
+        ("Ford", "Mustang", "Mach-E GT", ("Mustang Mach-E", "GT")),
+        ("Ford", "Mustang", "Mach 1", ("Mustang", "Mach 1")),
+        ("Honda", "Civic", "Sport", ("Civic", "Sport")),
+        ("Toyota", "Prius", "V", ("Prius", "V")),
+        ("Nissan", "Rogue Sport", "", ("Rogue Sport", "")),
+    ],
+)
+def test_trim_that_names_a_distinct_model_completes_the_model(make, model, trim, expected):
+    assert complete_model_from_trim(make, model, trim) == expected

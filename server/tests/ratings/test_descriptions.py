@@ -15,6 +15,7 @@ from lotlantern.vehicle import Vehicle
         (2020, "Honda", "Civic", "Civic Hatchback 5 HB FWD", "Hatchback FWD"),
         (2022, "Nissan", "Rogue", "Rogue SUV FWD Later Release", "SUV FWD (later release)"),
         (2003, "Honda", "Accord", "Accord 4-DR. w/SAB", "4-door with side air bags"),
+        (2014, "Toyota", "Camry", "Camry Hybrid 4 DR FWD", "Hybrid sedan FWD"),
         (2003, "Honda", "Accord", "Accord", "All versions"),
     ],
 )

@@ -70,7 +70,7 @@ async def test_hybrid_variant_is_first_for_a_hybrid(client, upstream):
 
     labels = await get_labels(client, CIVIC | {"powertrain": "hybrid"})
 
-    assert labels == ["Hybrid Sedan FWD", "Sedan FWD"]
+    assert labels == ["Hybrid sedan FWD", "Sedan FWD"]
 
 
 async def test_equal_descriptions_are_numbered_with_the_worse_first(client, upstream):

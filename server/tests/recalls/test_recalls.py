@@ -35,9 +35,18 @@ async def test_campaign_under_two_names_is_listed_once_without_a_label(client, a
 
 
 async def test_campaign_under_a_variant_only_is_labelled(client, add_recalls):
-    add_recalls("RAV4 HYBRID", build_recall())
+    add_recalls("RAV4", build_recall("20V001000"))
+    add_recalls("RAV4 HYBRID", build_recall("20V002000"))
 
     assert (await get_recalls(client))["recalls"][0]["variantNames"] == ["RAV4 Hybrid"]
+
+
+async def test_variants_recalls_without_the_models_indexed_ones_are_unmatched(client, add_recalls):
+    add_recalls("RAV4 HYBRID", build_recall())
+
+    body = await get_recalls(client)
+
+    assert (body["isModelMatched"], body["recalls"]) == (False, [])
 
 
 async def test_variant_that_the_hints_rule_out_is_not_searched(client, add_recalls):

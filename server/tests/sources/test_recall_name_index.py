@@ -1,3 +1,4 @@
+import httpx
 import pytest
 
 from lotlantern.errors import UpstreamError
@@ -7,8 +8,14 @@ from lotlantern.recalls.name_index import (
     list_recall_names,
 )
 from lotlantern.recalls.name_index_sync import sync_recall_names
+from lotlantern.sources import nhtsa_flat_files
 from tests.factories import build_flat_file_text, build_zip
-from tests.handlers import answer_with_error
+from tests.handlers import (
+    SHORT_TIMEOUT_SECONDS,
+    answer_with_error,
+    answer_with_oversized_body,
+    hang,
+)
 
 OLD_ARCHIVE = build_zip(build_flat_file_text([(2003, "HONDA", "ACCORD")]))
 NEW_TEXT = build_flat_file_text([(2017, "HONDA", model) for model in ("CIVIC", "FIT", "PILOT")])
@@ -58,6 +65,34 @@ async def test_truncated_file_keeps_the_previous_index(state, upstream, archive)
     upstream.add_flat_files(OLD_ARCHIVE, archive)
 
     with pytest.raises(UpstreamError):
+        await sync_recall_names(state)
+
+    assert await list_recall_names(state, 2017, ["HONDA"]) == NEW_NAMES
+
+
+@pytest.mark.parametrize(
+    ("handler", "limit_name", "limit", "message"),
+    [
+        (hang, "DOWNLOAD_TIMEOUT_SECONDS", SHORT_TIMEOUT_SECONDS, "timed out"),
+        (answer_with_oversized_body, "MAX_ARCHIVE_BYTES", 2_000_000, "body exceeds"),
+        (
+            lambda _: httpx.Response(200, content=build_zip(NEW_TEXT)),
+            "MAX_TEXT_BYTES",
+            100,
+            "flat file exceeds",
+        ),
+    ],
+    ids=["hanging", "oversized archive", "oversized text"],
+)
+async def test_download_past_a_limit_keeps_the_previous_index(
+    state, upstream, monkeypatch, handler, limit_name, limit, message
+):
+    upstream.add_flat_files(OLD_ARCHIVE, build_zip(NEW_TEXT))
+    await sync_recall_names(state)
+    monkeypatch.setattr(nhtsa_flat_files, limit_name, limit)
+    upstream.add_handler("POST_2010.zip", handler)
+
+    with pytest.raises(UpstreamError, match=message):
         await sync_recall_names(state)
 
     assert await list_recall_names(state, 2017, ["HONDA"]) == NEW_NAMES

@@ -16,6 +16,7 @@ from lotlantern.text import convert_to_sentence_case
         ("A FAULTY SEAT BELT. A NEW ONE", "A faulty seat belt. A new one"),
         ("VIN [XXX] AND/OR HIS/A CAR", "VIN [XXX] and/or his/a car"),
         ("The ABS light CAME ON.", "The ABS light CAME ON."),
+        ("BUILT MARCH 18 TO MAY 2, IT MAY FAIL", "Built March 18 to May 2, it may fail"),
         ("", ""),
     ],
 )

@@ -4,23 +4,9 @@ from tests.civic import CIVIC
 from tests.factories import build_complaint, build_complaints, build_recall
 from tests.fake_sources import COMPLAINTS_PATH, RECALLS_PATH
 from tests.handlers import SHORT_TIMEOUT_SECONDS, answer_with_error, hang
+from tests.years.stats import get_stats, select_counts
 
 pytestmark = pytest.mark.usefixtures("civic")
-
-
-async def get_stats(client, **parameters):
-    response = await client.get("/years", params=CIVIC | parameters)
-    assert response.status_code == 200
-    return {stat["year"]: stat for stat in response.json()["years"]}
-
-
-def select_counts(stat):
-    return (
-        stat["complaintStatus"],
-        stat["complaintCount"],
-        stat["recallStatus"],
-        stat["recallCount"],
-    )
 
 
 @pytest.mark.parametrize(

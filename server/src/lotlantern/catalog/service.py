@@ -20,7 +20,7 @@ from lotlantern.catalog.source_names import (
 )
 from lotlantern.fuel.configurations import list_configurations
 from lotlantern.fuel.schemas import FuelOption
-from lotlantern.matching import format_make, list_model_choices, list_source_makes, match_names
+from lotlantern.matching import format_make, list_model_choices, list_source_makes
 from lotlantern.recalls.name_index import filter_known_makes, list_recall_names
 from lotlantern.sections import memoize_section
 from lotlantern.state import AppState
@@ -56,11 +56,6 @@ async def list_trims(state: AppState, vehicle: Vehicle) -> CatalogTrimsResponse:
         ],
         fetched_at=configurations.fetched_at,
     )
-
-
-async def is_model_listed(state: AppState, vehicle: Vehicle) -> bool:
-    """Return whether vPIC lists the model for the vehicle's year."""
-    return bool(match_names(vehicle, (await list_vpic_names(state, vehicle)).value))
 
 
 def _list_evidence_years(state: AppState, year: int) -> range:

@@ -17,7 +17,7 @@ from lotlantern.cache.resources import (
     VPIC_MODELS,
 )
 from lotlantern.matching import get_canonical_make, list_source_makes
-from lotlantern.recalls.name_index import filter_known_makes
+from lotlantern.recalls.name_index import filter_known_makes, get_models_by_year
 from lotlantern.sources.vpic import VehicleType
 from lotlantern.state import AppState
 from lotlantern.vehicle import Vehicle, get_last_model_year
@@ -28,6 +28,16 @@ SourceNames = Fetched[list[tuple[str, str]]]
 
 def get_oldest_time(state: AppState, results: Iterable[Fetched[Any]]) -> datetime:
     return min((result.fetched_at for result in results), default=state.clock())
+
+
+async def list_indexed_names(state: AppState, vehicle: Vehicle) -> SourceNames:
+    """Return the recall name index's names, or none before its first build."""
+    names = [
+        (make, model)
+        for make in list_source_makes(vehicle)
+        for model in (await get_models_by_year(state, make) or {}).get(vehicle.year, [])
+    ]
+    return Fetched(names, state.clock())
 
 
 async def list_rating_names(state: AppState, vehicle: Vehicle) -> SourceNames:

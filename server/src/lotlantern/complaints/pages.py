@@ -4,13 +4,25 @@ from dataclasses import dataclass
 from functools import cache
 from typing import Any
 
-from sqlalchemy import ColumnElement, Integer, Row, Select, Text, any_, bindparam, func, select
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Row,
+    Select,
+    Text,
+    any_,
+    bindparam,
+    exists,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
 from lotlantern.complaints.models import StoredComplaint
 from lotlantern.complaints.schemas import Complaint, ComplaintsParameters, Severity
 from lotlantern.complaints.summary import ComplaintSummary
 from lotlantern.database import connect_without_transaction
+from lotlantern.errors import UpstreamError
 from lotlantern.state import AppState
 from lotlantern.text import collapse_whitespace, convert_to_sentence_case
 
@@ -27,6 +39,7 @@ _PAGE_COLUMNS = (
     StoredComplaint.injury_count,
     StoredComplaint.death_count,
 )
+_HAS_ROWS = select(exists().where(StoredComplaint.list_key == bindparam("list_key")))
 _SEVERITY_CONDITIONS: dict[Severity, ColumnElement[bool]] = {
     "crash": StoredComplaint.crash.is_(True),
     "fire": StoredComplaint.fire.is_(True),
@@ -59,6 +72,10 @@ async def read_page(
     }
     async with connect_without_transaction(state.engine) as connection:
         rows = (await connection.execute(statement, values)).all()
+        if rows[0].filtered_count == 0 and not await connection.scalar(_HAS_ROWS, values):
+            # Forget the summary, so that the next request fetches the list again.
+            state.cache.memory.clear()
+            raise UpstreamError("The complaint list was purged while its summary was in memory")
     names = tuple(f"{parameters.make} {parameters.model}".split())
     complaints = [_build_complaint(row, names) for row in rows if row.odi_number is not None]
     return ComplaintPage(parameters.page, rows[0].filtered_count, complaints)

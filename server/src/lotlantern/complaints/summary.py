@@ -4,13 +4,13 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from functools import partial
 
-from lotlantern.catalog.source_names import get_oldest_time, list_product_names
+from lotlantern.catalog.model_years import is_unlisted_derived_model
+from lotlantern.catalog.source_names import get_oldest_time, list_indexed_names, list_product_names
 from lotlantern.complaints.counts import ComplaintCounts, sum_counts
 from lotlantern.complaints.lists import COMPLAINT_LIST, format_product_name
-from lotlantern.matching import format_searched_names, is_same_model, list_source_makes, match_names
+from lotlantern.matching import format_searched_names, is_same_model, match_names
 from lotlantern.priority import use_background_priority
 from lotlantern.ratings.model_counts import list_model_ratings
-from lotlantern.recalls.name_index import get_models_by_year
 from lotlantern.sections import memoize_section
 from lotlantern.state import AppState
 from lotlantern.vehicle import FIRST_MODEL_YEAR, Vehicle, build_vehicle_of_year
@@ -52,8 +52,10 @@ async def check_may_be_incomplete(state: AppState, vehicle: Vehicle, first_step:
 async def _build_summary(state: AppState, vehicle: Vehicle) -> ComplaintSummary:
     listed_names = await list_product_names(state, vehicle)
     listed_matches = match_names(vehicle, listed_names.value)
-    matches = listed_matches or match_names(vehicle, await _list_recall_names(state, vehicle))
-    if not matches:
+    # The product list omits some models, whose complaints are under their recall names.
+    indexed_names = await list_indexed_names(state, vehicle)
+    matches = listed_matches or match_names(vehicle, indexed_names.value)
+    if not matches or await is_unlisted_derived_model(state, vehicle):
         return ComplaintSummary(listed_names.fetched_at)
     # Sorted, so that every vehicle with the same matches shares one cache entry.
     names = sorted((match.make, match.model) for match in matches)
@@ -75,15 +77,6 @@ async def _build_summary(state: AppState, vehicle: Vehicle) -> ComplaintSummary:
         list_key=COMPLAINT_LIST.build_key(vehicle.year, names),
         product_names=list(map(format_product_name, products)),
     )
-
-
-async def _list_recall_names(state: AppState, vehicle: Vehicle) -> list[tuple[str, str]]:
-    """The product list omits some models, whose complaints are under their recall names."""
-    return [
-        (make, model)
-        for make in list_source_makes(vehicle)
-        for model in (await get_models_by_year(state, make) or {}).get(vehicle.year, [])
-    ]
 
 
 async def _has_rated_complaints(state: AppState, vehicle: Vehicle) -> bool:

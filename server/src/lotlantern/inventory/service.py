@@ -50,8 +50,10 @@ async def import_feed(
     photos = await collect_photos(state, feed.cars, dealer.photo_hosts, report_progress)
     async with state.engine.begin() as connection:
         await lock_inventory(connection)
-        # The dealer may have changed during the downloads.
+        # The dealer and its inventory may have changed during the downloads.
         dealer = await get_dealer(connection, slug)
+        if not is_forced:
+            check_feed_size(feed, dealer)
         changes = await apply_snapshot(connection, dealer, feed, photos.names, state.clock())
     return ImportSummary(
         row_count=feed.row_count,

@@ -14,7 +14,7 @@ from lotlantern.inventory.models import DealerRow, ListingRow, build_listing_id
 from lotlantern.inventory.photos.galleries import update_feed_galleries
 from lotlantern.inventory.photos.known_urls import PhotoNames
 from lotlantern.inventory.schemas import ListingChanges
-from lotlantern.matching import build_model_key, format_make, format_model
+from lotlantern.matching import build_model_key, complete_model_from_trim, format_make, format_model
 
 ListingValues = dict[str, object]
 
@@ -39,6 +39,7 @@ def build_price_cut(
 def build_listing_values(
     dealer: DealerRow, car: FeedCar, current: RowMapping | None, imported_at: datetime
 ) -> ListingValues:
+    model, trim = complete_model_from_trim(car.make, car.model, car.trim or "")
     return {
         "id": build_listing_id(car.vin),
         "dealer_id": dealer.id,
@@ -47,9 +48,9 @@ def build_listing_values(
         "vin": car.vin,
         "year": car.year,
         "make": format_make(car.make),
-        "model": format_model(car.model),
-        "trim": car.trim,
-        "model_key": build_model_key(car.make, car.model, trim=car.trim),
+        "model": format_model(model),
+        "trim": trim or None,
+        "model_key": build_model_key(car.make, model, trim=trim),
         "price": car.price,
         "mileage": car.mileage,
         "url": car.url,

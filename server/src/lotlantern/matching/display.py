@@ -10,14 +10,14 @@ from lotlantern.matching.tables import DERIVED_MODELS, DISTINCT_MODELS
 _SPELLINGS = """
     ActiveHybrid allroad AMG and BMW BrightDrop bZ bZ4X C-Max DeVille e-Golf e-tron EcoSport
     eSprinter EuroVan GMC GranCabrio GranTurismo i-MiEV iA iM INEOS iQ iX iX3 LaCrosse LeSabre
-    Mach-E McLaren MINI ProMaster smart SportWagen SuperCab SuperCrew tC TourX VinFast xA xB xD
+    Mach-E McLaren MINI ProMaster smart SportWagen SuperCab SuperCrew tC TourX VinFast
     xDrive 4MATIC 4Runner 4xe eAssist CrewMax Plug-in RAV4 PHEV FHEV MHEV FCEV NISMO Si Am
 """
 _SPELLINGS_BY_KEY = {word.upper().replace("-", ""): word for word in _SPELLINGS.split()}
 _SPELLINGS_BY_KEY |= {"CROSSTREK": "Crosstrek", "SPORTBACK": "Sportback", "IONIQ": "Ioniq"}
 # Other words of up to three letters are initials, such as MDX and GTI.
 _SHORT_WORDS = """
-    AIR ALL BIG CAB CAR ECO EOS FE FIT GAS GEO ION KIA LOW NEW OFF PRO RAM RIO SKY SOL TON VAN VUE
+    AIR ALL BIG CAB CAR ECO EOS FIT GAS GEO ION KIA LOW NEW OFF PRO RAM RIO SKY SOL TON VAN VUE
 """
 _SHORT_WORD_SET = frozenset(_SHORT_WORDS.split())
 _WORD_PATTERNS = (
@@ -26,6 +26,11 @@ _WORD_PATTERNS = (
     (re.compile(r"([A-Z]{0,2}\d{3})H(L?)"), r"\1h\2"),
     (re.compile(r"XDRIVE(\d\d)I"), r"xDrive\1i"),
     (re.compile(r"I(\d)"), r"i\1"),
+)
+# Words whose case depends on the model: a Scion xD, but a Titan XD; a Santa Fe, but a Forte FE.
+_PHRASE_PATTERNS = (
+    (re.compile(r"^(Scion )?X([ABD])$"), r"\1x\2"),
+    (re.compile(r"Santa FE\b"), "Santa Fe"),
 )
 # vPIC's annotations: "Giulia (952)", "Kicks MPV", "NISSAN Z".
 _ANNOTATION = re.compile(r" \((PHEV|\d+)\)$| (MPV|HATCHBACK)$|^(NISSAN|POLESTAR) ", re.IGNORECASE)
@@ -51,7 +56,10 @@ def format_model(model: str) -> str:
 
 def format_words(text: str) -> str:
     """Return "Corolla Cross" for "COROLLA CROSS". Words in mixed case keep their case."""
-    return " ".join(map(_format_word, text.split()))
+    words = " ".join(map(_format_word, text.split()))
+    for pattern, replacement in _PHRASE_PATTERNS:
+        words = pattern.sub(replacement, words)
+    return words
 
 
 def complete_truncated_model(model: str) -> str:

@@ -67,6 +67,19 @@ def is_same_model(vehicle: Vehicle, make: str, model: str) -> bool:
     return candidate is not None and not candidate.is_derived
 
 
+def is_derived_model(vehicle: Vehicle) -> bool:
+    """Hints are ignored, because a trim such as a Golf's "R-Line" can resemble a derived model."""
+    return parse_name(vehicle.make, vehicle.model).derived_model is not None
+
+
+def has_own_name(vehicle: Vehicle, names: Names) -> bool:
+    """Return whether any of `names` is the vehicle's model, and not only its base model."""
+    return any(
+        not (candidate.is_derived or (candidate.is_base and is_derived_model(vehicle)))
+        for candidate in _list_candidates(vehicle, names)
+    )
+
+
 def has_family_name(vehicle: Vehicle, names: Names) -> bool:
     """Return whether any of `names` is of the vehicle's family, even one that it rules out."""
     own = parse_vehicle(vehicle)[0]

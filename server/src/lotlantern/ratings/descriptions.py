@@ -46,6 +46,7 @@ _CODES = (
 )
 # Before 2011, "4-DR" also describes SUVs and pickups.
 _CURRENT_DOOR_CODES = ((r"\b4 DR\b", "Sedan"), (r"\b2 DR\b", "Coupe"))
+_WORD_AFTER_POWERTRAIN = re.compile(r"(?:(?<=[Hh]ybrid )|(?<=Electric ))[A-Z][a-z]+\b")
 _DOOR_CODE = (r"\b(\d)[ -]?DR\b\.?", r"\1-door")
 
 
@@ -69,6 +70,7 @@ def parse_description(vehicle: Vehicle, description: str) -> VariantDescription:
     tokens = tokenize(words)
     own_words = " ".join(list_distinguishing_words(vehicle, words))
     label = _remove_repeated_words(format_words(own_words)).replace("4X", "4x")
+    label = _WORD_AFTER_POWERTRAIN.sub(lambda match: match[0].lower(), label)
     return VariantDescription(
         label=label[:1].upper() + label[1:] or "All versions",
         body_style=find_meaning(BODY_TOKENS, tokens),

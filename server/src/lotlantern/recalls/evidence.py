@@ -1,15 +1,8 @@
 """Tells "no recalls" from "model not found". NHTSA's recall API answers both alike."""
 
-import asyncio
-
 from lotlantern.cache.resource import Fetched
-from lotlantern.catalog.source_names import (
-    get_oldest_time,
-    list_epa_names,
-    list_product_names,
-    list_vpic_names,
-)
-from lotlantern.matching import has_family_name, list_source_makes, match_names
+from lotlantern.catalog.model_years import check_model_listed
+from lotlantern.matching import has_family_name, list_source_makes
 from lotlantern.ratings.model_counts import list_model_ratings
 from lotlantern.recalls.name_index import get_models_by_year
 from lotlantern.state import AppState
@@ -28,7 +21,7 @@ async def confirm_no_recalls(
         state, vehicle, year_names
     ):
         return Fetched(False, ratings.fetched_at)
-    return await _check_model_listed(state, vehicle)
+    return await check_model_listed(state, vehicle)
 
 
 async def _is_naming_known(
@@ -43,13 +36,3 @@ async def _is_naming_known(
         if has_family_name(vehicle, ((make, model) for model in models)):
             return True
     return not year_names
-
-
-async def _check_model_listed(state: AppState, vehicle: Vehicle) -> Fetched[bool]:
-    name_lists = await asyncio.gather(
-        list_product_names(state, vehicle), list_vpic_names(state, vehicle)
-    )
-    if any(match_names(vehicle, names.value) for names in name_lists):
-        return Fetched(True, get_oldest_time(state, name_lists))
-    epa_names = await list_epa_names(state, vehicle)
-    return Fetched(bool(match_names(vehicle, epa_names.value)), epa_names.fetched_at)

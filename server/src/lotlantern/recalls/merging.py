@@ -7,10 +7,8 @@ from datetime import date
 from lotlantern.components import categorize_component
 from lotlantern.matching import NameMatch, format_searched_names
 from lotlantern.recalls.schemas import Recall
+from lotlantern.recalls.titles import format_title
 from lotlantern.sources.nhtsa_recalls import RecallRecord
-from lotlantern.text import convert_to_sentence_case
-
-_COMPONENT_LEVEL_COUNT = 2
 
 
 def merge_recalls(records_by_name: Mapping[NameMatch, list[RecallRecord]]) -> list[Recall]:
@@ -22,12 +20,6 @@ def merge_recalls(records_by_name: Mapping[NameMatch, list[RecallRecord]]) -> li
     return sorted(map(_build_recall, filings_by_campaign.values()), key=_get_urgency, reverse=True)
 
 
-def format_component(hierarchy: str) -> str:
-    """Return "Electrical system: wiring" for "ELECTRICAL SYSTEM:WIRING:FRONT UNDERHOOD"."""
-    levels = [level.strip() for level in hierarchy.split(":") if level.strip()]
-    return convert_to_sentence_case(": ".join(levels[:_COMPONENT_LEVEL_COUNT]).upper())
-
-
 def _build_recall(filings: list[tuple[NameMatch, RecallRecord]]) -> Recall:
     names = [name for name, _ in filings]
     records = [record for _, record in filings]
@@ -35,7 +27,7 @@ def _build_recall(filings: list[tuple[NameMatch, RecallRecord]]) -> Recall:
     first = records[0]
     return Recall(
         campaign_id=first.campaign_id,
-        component=format_component(first.component),
+        component=format_title(first.component),
         component_category=categorize_component(first.component),
         summary=first.summary,
         consequence=first.consequence,

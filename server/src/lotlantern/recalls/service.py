@@ -39,7 +39,9 @@ async def _build_recalls(state: AppState, vehicle: Vehicle) -> RecallsResponse:
     results = await _fetch_recalls(state, vehicle.year, own_matches + indexed_matches)
     if not (results or has_indexed_spelling) and await _has_listed_spelling(state, vehicle):
         results = await _fetch_recalls(state, vehicle.year, _match_own_spelling(vehicle))
-    recalls = merge_recalls({match: result.value for match, result in results.items()})
+    records_by_name = {match: result.value for match, result in results.items()}
+    is_partial = _are_own_names_empty(indexed_matches, records_by_name)
+    recalls = [] if is_partial else merge_recalls(records_by_name)
     # Each indexed name has a recall, so an empty result for one is not a "none".
     evidence = (
         Fetched(bool(recalls), state.clock())
@@ -52,6 +54,14 @@ async def _build_recalls(state: AppState, vehicle: Vehicle) -> RecallsResponse:
         searched_names=format_searched_names(results),
         fetched_at=get_oldest_time(state, [evidence, *results.values()]),
     )
+
+
+def _are_own_names_empty(
+    indexed_matches: list[NameMatch], records_by_name: dict[NameMatch, list[RecallRecord]]
+) -> bool:
+    """If the model's indexed recalls are missing, its variants' would pass for the whole list."""
+    own_names = [match for match in indexed_matches if not match.is_variant]
+    return bool(own_names) and not any(records_by_name[name] for name in own_names)
 
 
 def _get_own_spelling(vehicle: Vehicle) -> tuple[str, str]:

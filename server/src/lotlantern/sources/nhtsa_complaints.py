@@ -10,7 +10,13 @@ from pydantic import Field
 
 from lotlantern.components import Component, categorize_component
 from lotlantern.sources.client import Sources
-from lotlantern.sources.parsing import OrNone, SourceModel, iterate_rows, parse_date, parse_envelope
+from lotlantern.sources.parsing import (
+    OrNone,
+    SourceModel,
+    iterate_rows,
+    parse_counted_rows,
+    parse_date,
+)
 from lotlantern.text import collapse_whitespace
 
 # The largest model years have about 6,000 complaints of 1 kB each.
@@ -71,7 +77,7 @@ async def fetch_complaints(
         MAX_BODY_BYTES,
     )
     records = []
-    for row in iterate_rows(parse_envelope(response).rows, _ComplaintRow):
+    for row in iterate_rows(parse_counted_rows(response), _ComplaintRow):
         records.append(_build_record(row, year, make, model))
         # Parsing in a thread would delay other requests more, through contention for the GIL.
         if len(records) % _ROWS_BETWEEN_YIELDS == 0:

@@ -13,8 +13,8 @@ from lotlantern.sources.parsing import (
     NonEmptyText,
     OrNone,
     SourceModel,
+    parse_counted_rows,
     parse_date,
-    parse_envelope,
     parse_rows,
 )
 from lotlantern.text import collapse_whitespace, convert_to_sentence_case
@@ -55,10 +55,8 @@ async def fetch_recalls(sources: Sources, year: int, make: str, model: str) -> l
     response = await sources.nhtsa.get(
         "/recalls/recallsByVehicle", {"make": make, "model": model, "modelYear": year}
     )
-    envelope = parse_envelope(response)
-    if envelope.count > len(envelope.rows):
-        raise UpstreamError(f"Recalls have count={envelope.count} but {len(envelope.rows)} rows")
-    rows = parse_rows([row if isinstance(row, dict) else {} for row in envelope.rows], _RecallRow)
+    raw_rows = parse_counted_rows(response)
+    rows = parse_rows([row if isinstance(row, dict) else {} for row in raw_rows], _RecallRow)
     if rows and not any(row.campaign_id and row.summary for row in rows):
         raise UpstreamError(f"None of {len(rows)} recalls has a campaign number and a summary")
     names = tuple(f"{make} {model}".split())

@@ -77,6 +77,14 @@ def parse_envelope(response: SourceResponse) -> Envelope:
     return envelope
 
 
+def parse_counted_rows(response: SourceResponse) -> list[object]:
+    """Reject a list with fewer rows than its count. vPIC's count is not a number of rows."""
+    envelope = parse_envelope(response)
+    if envelope.count > len(envelope.rows):
+        raise UpstreamError(f"Envelope has count={envelope.count} but {len(envelope.rows)} rows")
+    return envelope.rows
+
+
 def iterate_rows(rows: Sequence[object], model: type[ModelT]) -> Iterator[ModelT]:
     """Yield the valid rows. If none is valid, the shape has changed: that is a failure."""
     invalid_row_count = 0

@@ -3,9 +3,10 @@
 import asyncio
 from dataclasses import dataclass
 
-from lotlantern.catalog.service import is_model_listed
+from lotlantern.catalog.model_years import check_model_listed
 from lotlantern.complaints.summary import ComplaintSummary, check_may_be_incomplete, get_summary
 from lotlantern.errors import UpstreamError
+from lotlantern.matching import is_derived_model
 from lotlantern.recalls.schemas import RecallsResponse
 from lotlantern.recalls.service import get_recalls
 from lotlantern.sections import capture_failure
@@ -40,8 +41,13 @@ async def look_up_year(
         capture_failure(state, deadline, get_summary(state, vehicle)),
     )
     is_model_known: bool | UpstreamError = True
-    if _is_unmatched(recalls) and _is_unmatched(complaints):
-        is_model_known = await capture_failure(state, deadline, is_model_listed(state, vehicle))
+    # The selected year's counts are those of /recalls and /complaints, so never `no_data`.
+    # A derived model matches its base model's recalls even in years when it was not sold.
+    if vehicle.year != selected_year and (
+        is_derived_model(vehicle) or (_is_unmatched(recalls) and _is_unmatched(complaints))
+    ):
+        is_listed = await capture_failure(state, deadline, check_model_listed(state, vehicle))
+        is_model_known = is_listed if isinstance(is_listed, UpstreamError) else is_listed.value
     may_be_incomplete: bool | UpstreamError = False
     if not isinstance(complaints, UpstreamError):
         # Comparing towards the selected year first rarely needs a year outside the chart.

@@ -68,11 +68,11 @@ def _build_year_stat(lookup: YearLookup, current_year: int) -> YearStat:
     recall_count = len(recalls.recalls) if isinstance(recalls, RecallsResponse) else 0
     return YearStat(
         year=lookup.year,
-        complaint_count=_hide_unknown_count(counts.total, complaint_status),
+        complaint_count=_select_count(counts.total, complaint_status),
         complaint_status=complaint_status,
-        recall_count=_hide_unknown_count(recall_count, recall_status),
+        recall_count=_select_count(recall_count, recall_status),
         recall_status=recall_status,
-        early_complaint_count=_hide_unknown_count(counts.early, complaint_status),
+        early_complaint_count=_select_count(counts.early, complaint_status),
         is_early_window_open=current_year <= lookup.year + EARLY_WINDOW_YEARS,
         top_component=counts.find_top_component(),
         may_be_incomplete=lookup.may_be_incomplete is True,
@@ -84,10 +84,10 @@ def _get_status(
 ) -> CountStatus:
     if isinstance(section, UpstreamError) or isinstance(is_model_known, UpstreamError):
         return "failed"
-    if section.is_model_matched:
-        return "ok"
-    return "unmatched" if is_model_known else "no_data"
+    if not is_model_known:
+        return "no_data"
+    return "ok" if section.is_model_matched else "unmatched"
 
 
-def _hide_unknown_count(count: int, status: CountStatus) -> int | None:
-    return count if status in ("ok", "no_data") else None
+def _select_count(count: int, status: CountStatus) -> int | None:
+    return {"ok": count, "no_data": 0}.get(status)
