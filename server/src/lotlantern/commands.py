@@ -5,7 +5,9 @@ from collections.abc import Awaitable, Callable
 from typing import NoReturn, TypeVar
 
 import typer
+from asyncpg import UndefinedTableError
 from pydantic import ValidationError
+from sqlalchemy.exc import ProgrammingError
 
 from lotlantern.errors import ApiError
 from lotlantern.logs import configure_logging
@@ -27,6 +29,10 @@ def run_command(action: Callable[[AppState], Awaitable[ResultT]]) -> ResultT:
         return asyncio.run(run_action(_read_settings()))
     except ApiError as error:
         exit_with_error(str(error) or error.code)
+    except ProgrammingError as error:
+        if getattr(error.orig, "sqlstate", None) != UndefinedTableError.sqlstate:
+            raise
+        exit_with_error("The database in DATABASE_URL lacks a table. Run: alembic upgrade head")
 
 
 def exit_with_error(message: str) -> NoReturn:

@@ -11,8 +11,8 @@ DEALER_OPTIONS = ("--name", "Oak Motors", "--postal-code", "78704", "--website",
 
 @pytest.fixture
 def run_cli(database_url, engine):
-    async def run(*arguments):
-        environment = {"DATABASE_URL": database_url}
+    async def run(*arguments, url=database_url):
+        environment = {"DATABASE_URL": url}
         return await asyncio.to_thread(CliRunner().invoke, cli, arguments, env=environment)
 
     return run
@@ -67,3 +67,12 @@ async def test_small_feed_fails_unless_forced(run_import, options, exit_code):
     await run_import(build_cars(3))
 
     assert (await run_import([build_car()], *options)).exit_code == exit_code
+
+
+async def test_database_without_tables_says_to_migrate(run_cli, database_url):
+    separator = "&" if "?" in database_url else "?"
+    url = f"{database_url}{separator}search_path=absent"
+
+    result = await run_cli("add-dealer", "oak", *DEALER_OPTIONS, url=url)
+
+    assert (result.exit_code, "alembic upgrade head" in result.stderr) == (1, True)

@@ -84,7 +84,13 @@ def test_new_cars_are_skipped(header, value, new_car_count):
 
 
 @pytest.mark.parametrize(
-    "columns", [{"availability": "NOT_AVAILABLE"}, {"Sold": "Yes"}, {"Sale Date": "3/9/2026"}]
+    "columns",
+    [
+        {"availability": "NOT_AVAILABLE"},
+        {"Status": "Wholesale"},
+        {"Sold": "Yes"},
+        {"Sale Date": "3/9/2026"},
+    ],
 )
 def test_sold_cars_are_skipped(columns):
     feed = read_feed(build_feed([build_car(**columns)]))

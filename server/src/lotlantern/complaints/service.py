@@ -1,6 +1,7 @@
 from functools import partial
 from typing import get_args
 
+from lotlantern.complaints.completeness import check_completeness
 from lotlantern.complaints.pages import PAGE_SIZE, ComplaintPage, read_page
 from lotlantern.complaints.schemas import (
     ComplaintsParameters,
@@ -9,11 +10,9 @@ from lotlantern.complaints.schemas import (
     Severity,
     SeverityCounts,
 )
-from lotlantern.complaints.summary import ComplaintSummary, check_may_be_incomplete, get_summary
-from lotlantern.errors import UpstreamError
+from lotlantern.complaints.summary import ComplaintSummary, get_summary
 from lotlantern.sections import (
     Incomplete,
-    capture_failure,
     compute_deadline,
     enforce_deadline,
     memoize_section,
@@ -44,13 +43,10 @@ async def _build_complaints(
     async with enforce_deadline(state, deadline):
         summary = await get_summary(state, vehicle)
         page = await read_page(state, summary, parameters)
-    may_be_incomplete = await capture_failure(
-        state,
-        min(deadline, compute_deadline(state, _ADJACENT_YEARS_SHARE_OF_DEADLINE)),
-        check_may_be_incomplete(state, vehicle),
-    )
-    response = _build_response(summary, page, may_be_incomplete is True)
-    return Incomplete(response) if isinstance(may_be_incomplete, UpstreamError) else response
+    adjacent_deadline = min(deadline, compute_deadline(state, _ADJACENT_YEARS_SHARE_OF_DEADLINE))
+    completeness = await check_completeness(state, vehicle, adjacent_deadline)
+    response = _build_response(summary, page, completeness.may_be_incomplete)
+    return Incomplete(response) if completeness.has_failed_lookup else response
 
 
 def _build_response(

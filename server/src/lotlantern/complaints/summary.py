@@ -9,14 +9,10 @@ from lotlantern.catalog.source_names import get_oldest_time, list_indexed_names,
 from lotlantern.complaints.counts import ComplaintCounts, sum_counts
 from lotlantern.complaints.lists import COMPLAINT_LIST, format_product_name
 from lotlantern.matching import format_searched_names, is_same_model, match_names
-from lotlantern.priority import use_background_priority
 from lotlantern.ratings.model_counts import list_model_ratings
 from lotlantern.sections import memoize_section
 from lotlantern.state import AppState
-from lotlantern.vehicle import FIRST_MODEL_YEAR, Vehicle, build_vehicle_of_year
-
-# A year with less than this share of both adjacent years' complaints may be incomplete.
-INCOMPLETE_SHARE = 1 / 5
+from lotlantern.vehicle import Vehicle
 
 
 @dataclass(frozen=True)
@@ -34,19 +30,6 @@ class ComplaintSummary:
 async def get_summary(state: AppState, vehicle: Vehicle) -> ComplaintSummary:
     key = ("complaint_summary", vehicle)
     return await memoize_section(state, key, partial(_build_summary, state, vehicle))
-
-
-async def check_may_be_incomplete(state: AppState, vehicle: Vehicle, first_step: int = -1) -> bool:
-    """Compare the model year with the year `first_step` away, then, if needed, with the other."""
-    own = await get_summary(state, build_vehicle_of_year(vehicle, vehicle.year))
-    if not own.is_model_matched or vehicle.year == FIRST_MODEL_YEAR:
-        return False
-    for year in (vehicle.year + first_step, vehicle.year - first_step):
-        with use_background_priority():
-            adjacent = await get_summary(state, build_vehicle_of_year(vehicle, year))
-        if own.counts.total >= adjacent.counts.total * INCOMPLETE_SHARE:
-            return False
-    return True
 
 
 async def _build_summary(state: AppState, vehicle: Vehicle) -> ComplaintSummary:

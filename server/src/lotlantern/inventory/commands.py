@@ -59,7 +59,7 @@ def format_summary(summary: ImportSummary) -> list[str]:
         f"{listings.unchanged_count} unchanged, {listings.delisted_count} delisted.",
     ]
     if listings.retained_count:
-        lines.append(f"  {listings.retained_count} with a bad row stay listed, without a price.")
+        lines.append(f"  {listings.retained_count} kept without a price, because of a bad row.")
     return [
         *lines,
         f"Photos: {photos.downloaded_count} downloaded, {photos.reused_count} reused.",

@@ -4,7 +4,8 @@ import asyncio
 from dataclasses import dataclass
 
 from lotlantern.catalog.model_years import check_model_listed
-from lotlantern.complaints.summary import ComplaintSummary, check_may_be_incomplete, get_summary
+from lotlantern.complaints.completeness import Completeness, check_completeness
+from lotlantern.complaints.summary import ComplaintSummary, get_summary
 from lotlantern.errors import UpstreamError
 from lotlantern.matching import is_derived_model
 from lotlantern.recalls.schemas import RecallsResponse
@@ -22,14 +23,14 @@ class YearLookup:
     complaints: ComplaintSummary | UpstreamError
     recalls: RecallsResponse | UpstreamError
     is_model_known: bool | UpstreamError
-    may_be_incomplete: bool | UpstreamError
+    completeness: Completeness
 
     def list_sections(self) -> list[Section]:
         parts = (self.complaints, self.recalls)
         return [part for part in parts if not isinstance(part, UpstreamError)]
 
     def list_errors(self) -> list[UpstreamError]:
-        parts = (self.complaints, self.recalls, self.is_model_known, self.may_be_incomplete)
+        parts = (self.complaints, self.recalls, self.is_model_known)
         return [part for part in parts if isinstance(part, UpstreamError)]
 
 
@@ -48,14 +49,12 @@ async def look_up_year(
     ):
         is_listed = await capture_failure(state, deadline, check_model_listed(state, vehicle))
         is_model_known = is_listed if isinstance(is_listed, UpstreamError) else is_listed.value
-    may_be_incomplete: bool | UpstreamError = False
+    completeness = Completeness()
     if not isinstance(complaints, UpstreamError):
         # Comparing towards the selected year first rarely needs a year outside the chart.
         first_step = 1 if vehicle.year < selected_year else -1
-        may_be_incomplete = await capture_failure(
-            state, deadline, check_may_be_incomplete(state, vehicle, first_step)
-        )
-    return YearLookup(vehicle.year, complaints, recalls, is_model_known, may_be_incomplete)
+        completeness = await check_completeness(state, vehicle, deadline, first_step)
+    return YearLookup(vehicle.year, complaints, recalls, is_model_known, completeness)
 
 
 def _is_unmatched(section: Section | UpstreamError) -> bool:

@@ -46,7 +46,8 @@ async def _build_years(
         searched_names=sorted({name for section in sections for name in section.searched_names}),
         years=[_build_year_stat(lookup, now.year) for lookup in lookups],
     )
-    return Incomplete(response) if errors else response
+    has_failure = errors or any(lookup.completeness.has_failed_lookup for lookup in lookups)
+    return Incomplete(response) if has_failure else response
 
 
 async def _look_up_with_priority(
@@ -75,7 +76,7 @@ def _build_year_stat(lookup: YearLookup, current_year: int) -> YearStat:
         early_complaint_count=_select_count(counts.early, complaint_status),
         is_early_window_open=current_year <= lookup.year + EARLY_WINDOW_YEARS,
         top_component=counts.find_top_component(),
-        may_be_incomplete=lookup.may_be_incomplete is True,
+        may_be_incomplete=lookup.completeness.may_be_incomplete,
     )
 
 

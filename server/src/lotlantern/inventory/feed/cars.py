@@ -25,7 +25,7 @@ _HTTP_URL = TypeAdapter(HttpUrl)
 _TRUE_VALUES = {"y", "yes", "t", "true", "1", "x"}
 _FALSE_VALUES = {"n", "no", "f", "false", "0"}
 _NEW_VALUES = {"n", "new", "newcar", "newvehicle", "brandnew"}
-_SOLD_VALUES = {"sold", "notavailable", "unavailable", "outofstock", "deleted"}
+_SOLD_VALUES = {"sold", "notavailable", "unavailable", "outofstock", "deleted", "wholesale"}
 
 
 @dataclass(frozen=True)
