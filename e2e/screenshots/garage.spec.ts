@@ -34,16 +34,20 @@ test('Garage with cars', async ({ page, context, captureScreen }) => {
   await expect(page.getByText('Recalls unknown')).toHaveCount(0);
   await captureScreen('garage');
 
+  await context.setOffline(true);
+  await expect(page.getByText(/You're offline/)).toBeVisible();
+  await captureScreen('garage-offline');
+});
+
+test('deleting a car', async ({ page, captureScreen }) => {
+  await openGarage(page, ENTRIES.slice(0, 2));
+  await expect(page.getByText('8 recalls')).toBeVisible();
   await swipeCard(page, '2014 Ford Focus');
   await captureScreen('garage-swiped');
 
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   await captureScreen('garage-undo');
-
-  await context.setOffline(true);
-  await expect(page.getByText(/You're offline/)).toBeVisible();
-  await captureScreen('garage-offline');
 });
 
 test('Garage with awkward data', async ({ page, captureScreen }) => {

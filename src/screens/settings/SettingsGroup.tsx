@@ -4,6 +4,8 @@ import { AppText } from '../../components/AppText';
 import { CardGroup } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
+import type { OptionsProps } from '../../components/OptionList';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { spacing } from '../../theme';
 
 interface SettingsGroupProps {
@@ -33,7 +35,20 @@ export function SettingsRow({ icon, ...props }: SettingsRowProps): ReactElement 
   return <ListRow leading={leading} {...props} />;
 }
 
+export function ChoiceRow<Value>({
+  icon,
+  ...props
+}: OptionsProps<Value> & { icon: IconName }): ReactElement {
+  const control = (
+    <View style={styles.control}>
+      <SegmentedControl {...props} />
+    </View>
+  );
+  return <SettingsRow icon={icon} title={props.label} trailing={control} />;
+}
+
 const styles = StyleSheet.create({
+  control: { flexShrink: 1, marginVertical: -spacing.xs },
   group: { gap: spacing.sm, paddingTop: spacing.xs },
   icon: { width: 20, alignItems: 'center' },
 });

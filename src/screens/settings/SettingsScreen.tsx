@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Screen, screenStyles } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { TabHeader } from '../../components/TabHeader';
 import { t } from '../../i18n';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -14,11 +13,10 @@ import {
 } from '../../store/recentLookupsStore';
 import { updateSettings, useSettings } from '../../store/settingsStore';
 import { showToast } from '../../store/toastStore';
-import { spacing } from '../../theme';
 import { LocationSheet } from '../listings/LocationSheet';
 import { RadiusSheet } from '../listings/RadiusSheet';
 import { FuelSettingRow } from './FuelSettingRow';
-import { SettingsGroup, SettingsRow } from './SettingsGroup';
+import { ChoiceRow, SettingsGroup, SettingsRow } from './SettingsGroup';
 
 const UNIT_OPTIONS = (['us', 'metric'] as const).map((value) => ({
   value,
@@ -69,33 +67,19 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
           />
         </SettingsGroup>
         <SettingsGroup title={t('settings.groups.app')}>
-          <SettingsRow
+          <ChoiceRow
             icon="ruler"
-            title={t('settings.units.title')}
-            trailing={
-              <View style={styles.control}>
-                <SegmentedControl
-                  label={t('settings.units.title')}
-                  options={UNIT_OPTIONS}
-                  value={units}
-                  onChange={(value) => updateSettings({ units: value })}
-                />
-              </View>
-            }
+            label={t('settings.units.title')}
+            options={UNIT_OPTIONS}
+            value={units}
+            onChange={(value) => updateSettings({ units: value })}
           />
-          <SettingsRow
+          <ChoiceRow
             icon="moon"
-            title={t('settings.theme.title')}
-            trailing={
-              <View style={styles.control}>
-                <SegmentedControl
-                  label={t('settings.theme.title')}
-                  options={THEME_OPTIONS}
-                  value={theme}
-                  onChange={(value) => updateSettings({ theme: value })}
-                />
-              </View>
-            }
+            label={t('settings.theme.title')}
+            options={THEME_OPTIONS}
+            value={theme}
+            onChange={(value) => updateSettings({ theme: value })}
           />
           <SettingsRow
             icon="clock-rotate-left"
@@ -115,5 +99,3 @@ export function SettingsScreen({ navigation }: TabScreenProps<'Settings'>): Reac
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ control: { flexShrink: 1, marginVertical: -spacing.xs } });
