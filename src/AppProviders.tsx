@@ -1,4 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -24,16 +25,18 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
     ...services,
     responseCache: createResponseCache(getSavedResponseKeys),
   }));
+  const scheme = useThemeScheme();
   useQueryTriggers(services.network);
   useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return (
     <GestureHandlerRootView style={styles.root}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <SafeAreaProvider>
         <KeyboardProvider>
           <ServicesContext value={allServices}>
             <QueryClientProvider client={queryClient}>
-              <ThemeContext value={useThemeScheme()}>{children}</ThemeContext>
+              <ThemeContext value={scheme}>{children}</ThemeContext>
             </QueryClientProvider>
           </ServicesContext>
         </KeyboardProvider>

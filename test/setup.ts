@@ -38,6 +38,12 @@ jest.mock('react-native/Libraries/Utilities/warnOnce', () => ({
   default: () => {},
 }));
 
+// Hermes lacks these, so neither the app nor a library that it calls may need them.
+['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].forEach(
+  (name) => delete Intl[name],
+);
+delete Array.prototype.toSorted;
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 

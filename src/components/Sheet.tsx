@@ -13,12 +13,13 @@ import {
   useEffectEvent,
   useRef,
 } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useCloseOnBlur } from './useCloseOnBlur';
 
 export const IsInsideSheetContext = createContext(false);
 
@@ -52,6 +53,7 @@ export function Sheet({
     onClose();
     return true;
   });
+  useCloseOnBlur(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen) {
@@ -86,6 +88,7 @@ export function Sheet({
       backdropComponent={isDismissible ? closingBackdrop : StaticBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      containerComponent={SheetContainer}
       // By default the whole sheet is one "adjustable" element, which hides its controls.
       accessible={false}
       accessibilityRole={null}
@@ -137,6 +140,15 @@ function StaticBackdrop(props: BottomSheetBackdropProps) {
   return <BottomSheetBackdrop {...props} {...backdropProps} pressBehavior="none" />;
 }
 
+/** Keeps VoiceOver out of the screen behind. On phones, a `View` ignores `aria-modal`. */
+function SheetContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View accessibilityViewIsModal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
+
 function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, useStyles().background]} />;
 }
@@ -146,6 +158,7 @@ function SheetHandle() {
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   background: {
     backgroundColor: colors.surface,
     borderTopLeftRadius: radii.sheet,

@@ -5,7 +5,6 @@ import {
   type InitialState,
   NavigationContainer,
 } from '@react-navigation/native';
-import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useContext, useMemo } from 'react';
 import { colorsByScheme, ThemeContext } from '../theme';
 import { BackgroundSync } from './BackgroundSync';
@@ -28,7 +27,6 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <BottomSheetModalProvider>
         <RootNavigator />
       </BottomSheetModalProvider>

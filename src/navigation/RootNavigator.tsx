@@ -25,7 +25,12 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={screenOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="Scanner" component={ScannerScreen} />
+      {/* "Type instead" focuses Home's field, and a detached field cannot open the keyboard. */}
+      <Stack.Screen
+        name="Scanner"
+        component={ScannerScreen}
+        options={{ detachPreviousScreen: false }}
+      />
       <Stack.Screen name="Picker" component={PickerScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
       <Stack.Screen name="Checklist" component={ChecklistScreen} />

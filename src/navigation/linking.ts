@@ -1,4 +1,10 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import {
+  getActionFromState,
+  getStateFromPath,
+  type LinkingOptions,
+  type NavigationAction,
+  StackActions,
+} from '@react-navigation/native';
 import { z } from 'zod';
 import type { Component } from '../api/types';
 import { t } from '../i18n';
@@ -50,6 +56,7 @@ const config: LinkingOptions<RootStackParamList>['config'] = {
 };
 
 type LinkState = ReturnType<typeof getStateFromPath>;
+type LinkAction = ReturnType<typeof getActionFromState>;
 
 /** Throws if `path` names no screen, or its parameters are invalid. */
 function parseLink(path: string): LinkState {
@@ -62,11 +69,21 @@ function parseLink(path: string): LinkState {
   return { ...state, routes };
 }
 
+/** Pushes a screen with parameters. By default a link would overwrite an open screen of its kind. */
+function getLinkAction(state: NonNullable<LinkState>): LinkAction {
+  const route = state.routes.at(-1);
+  if (!route?.params) return getActionFromState(state, config);
+  // The option's type lists only the actions that all navigators share.
+  const action: NavigationAction = StackActions.push(route.name, route.params);
+  return action as LinkAction;
+}
+
 export const linking: LinkingOptions<RootStackParamList> = {
   prefixes: ['lotlantern://'],
   // A development build is opened through a link of its own.
   filter: (url) => !url.includes('expo-development-client'),
   config,
+  getActionFromState: getLinkAction,
   getStateFromPath(path) {
     try {
       return parseLink(path);

@@ -7,6 +7,7 @@ import { buildSearchKey } from '../../utils/searchKey';
 import { AppText } from '../AppText';
 import { OptionList, OptionRow, type OptionsProps } from '../OptionList';
 import { Sheet } from '../Sheet';
+import { useCloseOnBlur } from '../useCloseOnBlur';
 import { DropdownHeader } from './DropdownHeader';
 import { DropdownTrigger } from './DropdownTrigger';
 import { usePanelBounds } from './usePanelBounds';
@@ -52,6 +53,8 @@ export function SearchableDropdown<Value extends string | number>({
     setIsSheetOpen(false);
     dropdownRef.current?.close();
   }
+
+  useCloseOnBlur(true, closeList);
 
   function selectValue(selectedValue: Value) {
     closeList();

@@ -26,7 +26,10 @@ export function VinCard({ entryRequest, onSubmit }: VinCardProps): ReactElement 
   const inputRef = useRef<TextInput>(null);
 
   useEffect(() => {
-    if (entryRequest) inputRef.current?.focus();
+    if (!entryRequest) return;
+    // If another tab was selected, Home's native view is attached only after this commit.
+    const frameId = requestAnimationFrame(() => inputRef.current?.focus());
+    return () => cancelAnimationFrame(frameId);
   }, [entryRequest]);
 
   return (

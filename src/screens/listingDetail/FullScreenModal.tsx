@@ -2,12 +2,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useCloseOnBlur } from '../../components/useCloseOnBlur';
 
 interface FullScreenModalProps {
   label: string;
   animationType: 'fade' | 'slide';
-  /** Called for Android's back button, a keyboard's Escape and VoiceOver's escape gesture. */
-  onBack: () => void;
+  onClose: () => void;
+  /** Replaces `onClose` for Android's back button, a keyboard's Escape and VoiceOver's escape gesture. */
+  onBack?: () => void;
   children: ReactNode;
 }
 
@@ -15,9 +17,11 @@ interface FullScreenModalProps {
 export function FullScreenModal({
   label,
   animationType,
-  onBack,
+  onClose,
+  onBack = onClose,
   children,
 }: FullScreenModalProps): ReactElement {
+  useCloseOnBlur(true, onClose);
   return (
     <Modal
       aria-label={label}

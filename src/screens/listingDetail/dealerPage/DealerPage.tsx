@@ -36,7 +36,7 @@ export function DealerPage({ title, url, onClose }: DealerPageProps): ReactEleme
   const handleBack = page.canGoBack ? page.goBack : onClose;
 
   return (
-    <FullScreenModal label={title} animationType="slide" onBack={handleBack}>
+    <FullScreenModal label={title} animationType="slide" onBack={handleBack} onClose={onClose}>
       <Screen>
         <ScreenHeader
           title={title}

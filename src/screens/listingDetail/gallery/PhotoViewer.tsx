@@ -26,7 +26,7 @@ export function PhotoViewer({ paths, initialIndex, onClose }: PhotoViewerProps):
   const close = () => onClose(index);
 
   return (
-    <FullScreenModal label={t('listings.gallery.viewer')} animationType="fade" onBack={close}>
+    <FullScreenModal label={t('listings.gallery.viewer')} animationType="fade" onClose={close}>
       <ThemeContext value="dark">
         <StatusBar style="light" />
         <View style={styles.viewer}>

@@ -109,7 +109,7 @@ describe('reading', () => {
     await pressButton('Edit');
 
     expect(getField()).toHaveDisplayValue(VIN);
-    expect(TextInput.prototype.focus).toHaveBeenCalled();
+    await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalled());
   });
 
   it('switches the torch on', async () => {
@@ -228,7 +228,7 @@ describe('denied camera', () => {
     await pressButton('Type instead');
 
     expect(getField()).toHaveDisplayValue('5N1');
-    expect(TextInput.prototype.focus).toHaveBeenCalled();
+    await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalled());
   });
 });
 
@@ -239,7 +239,7 @@ describe('no scanner', () => {
     await openScanner();
 
     expect(await screen.findByText(/Scanning isn't available here/)).toBeOnTheScreen();
-    expect(TextInput.prototype.focus).toHaveBeenCalled();
+    await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalled());
     expect(vinReader.requestPermission).not.toHaveBeenCalled();
   });
 
