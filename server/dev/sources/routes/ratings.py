@@ -46,12 +46,6 @@ def format_stars(year: int, stars: tuple[int, int, int, int]) -> dict[str, str]:
     return {field: str(count or "Not Rated") for field, count in star_counts.items()}
 
 
-@router.get("/modelyear/{year}")
-async def list_makes(year: int) -> Response:
-    makes = sorted({model.make.upper() for model in find_models(year) if model.variants})
-    return wrap_results([{"ModelYear": year, "Make": make, "VehicleId": 0} for make in makes])
-
-
 @router.get("/modelyear/{year}/make/{make}")
 async def list_models(year: int, make: str) -> Response:
     return wrap_results(

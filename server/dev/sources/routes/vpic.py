@@ -1,4 +1,4 @@
-"""vPIC: the VIN decoder, and the make and model lists."""
+"""vPIC: the VIN decoder, and the model lists."""
 
 from fastapi import APIRouter, Response
 
@@ -99,17 +99,6 @@ def has_vehicle_type(model: SampleModel, vehicle_type: str) -> bool:
 def describe_vehicle_type(model: SampleModel) -> Json:
     type_id, type_name = get_vehicle_type(model)
     return {"VehicleTypeId": type_id, "VehicleTypeName": type_name}
-
-
-@router.get("/GetMakesForVehicleType/{vehicle_type}")
-async def list_makes(vehicle_type: str) -> Response:
-    rows = {
-        model.make: {"MakeId": MAKE_IDS[model.make], "MakeName": model.make.upper()}
-        | describe_vehicle_type(model)
-        for model in SAMPLE_MODELS
-        if has_vehicle_type(model, vehicle_type)
-    }
-    return wrap_results(list(rows.values()))
 
 
 @router.get("/GetModelsForMakeYear/make/{make}/modelyear/{year}")
