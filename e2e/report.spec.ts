@@ -33,7 +33,7 @@ test('acceptance check 5: a vehicle with no recalls says so, with the disclaimer
 
 test('acceptance check 6: the yearly fuel cost follows the miles', async ({ page }) => {
   await openReport(page, SAMPLE_VINS.thirtyMpg, { section: 'fuel' });
-  await expect(page.getByRole('textbox', { name: 'Price a gallon' })).toHaveValue('$3.50');
+  await expect(page.getByRole('textbox', { name: 'Price per gallon' })).toHaveValue('$3.50');
   await expect(page.getByText('$1,400')).toBeVisible();
 
   await page.getByRole('textbox', { name: 'Miles a year' }).fill('15,000');

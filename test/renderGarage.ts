@@ -1,13 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
 import { storeGarage } from './factories/garage';
 import { registerReport } from './factories/report';
 import { createFakeNetwork } from './fakes/fakeNetwork';
 import { createFakeServices } from './fakes/fakeServices';
 import { renderApp } from './renderApp';
-
-export async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 /** Starts the app on an API that answers every report section. `configureApi` changes answers. */
 export async function renderWithReport(name, params, { isOnline = true, configureApi } = {}) {

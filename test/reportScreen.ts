@@ -30,7 +30,7 @@ export async function openSection(name) {
 
 export const getTile = (title) => screen.getByRole('button', { name: title });
 
-export function pressButton(name) {
+export function fireButtonPress(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }
 

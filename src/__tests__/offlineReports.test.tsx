@@ -2,7 +2,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { restartOffline, waitForCachedRecords } from '../../test/deviceStorage';
 import { buildRecallsOfCount, OLD_DATE, ROGUE } from '../../test/factories/garage';
 import { buildYearsResponse, buildYearStat, registerReport } from '../../test/factories/report';
-import { pressButton, renderWithReport } from '../../test/renderGarage';
+import { pressButton } from '../../test/pressButton';
+import { renderWithReport } from '../../test/renderGarage';
 import { buildYearsResource } from '../api/report';
 import { createResponseCache } from '../services/storage/responseCache';
 

@@ -10,3 +10,12 @@ export class ApiError extends Error {
     super(`API request failed: kind=${kind}`);
   }
 }
+
+export function toApiError(error: unknown): ApiError {
+  return error instanceof ApiError ? error : new ApiError('failed');
+}
+
+/** Whether a failed decode is the server's final answer about the VIN. */
+export function isUnsupportedVinError(error: unknown): boolean {
+  return ['not_found', 'invalid'].includes(toApiError(error).kind);
+}

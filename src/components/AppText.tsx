@@ -5,7 +5,7 @@ import {
   MAX_FONT_SCALE,
   type TextVariant,
   textVariants,
-  useColors,
+  useThemeColors,
 } from '../theme';
 
 interface AppTextProps extends TextProps {
@@ -21,7 +21,7 @@ export function AppText({
   style,
   ...props
 }: AppTextProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, fonts, getTint, radii, spacing, useColors } from '../theme';
+import { type ColorName, fonts, getTint, radii, spacing, useThemeColors } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -12,7 +12,7 @@ interface BadgeProps {
 
 export function Badge({ label, color = 'textMuted', icon }: BadgeProps): ReactElement {
   return (
-    <View style={[styles.badge, { backgroundColor: getTint(useColors()[color]) }]}>
+    <View style={[styles.badge, { backgroundColor: getTint(useThemeColors()[color]) }]}>
       {icon && <Icon name={icon} size={11} color={color} />}
       <AppText variant="label" color={color} style={styles.label}>
         {label}

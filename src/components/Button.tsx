@@ -7,7 +7,7 @@ import {
   radii,
   sizes,
   spacing,
-  useColors,
+  useThemeColors,
 } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -41,7 +41,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable

@@ -4,7 +4,7 @@ import {
 } from '@react-native-vector-icons/fontawesome6';
 import solidFont from '@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Solid.ttf';
 import type { ReactElement } from 'react';
-import { type ColorName, useColors } from '../theme';
+import { type ColorName, useThemeColors } from '../theme';
 
 export type IconName = FontAwesome6SolidIconName;
 
@@ -23,7 +23,7 @@ export function Icon({ name, size = 16, color = 'text' }: IconProps): ReactEleme
       iconStyle="solid"
       name={name}
       size={size}
-      color={useColors()[color]}
+      color={useThemeColors()[color]}
       aria-hidden
     />
   );

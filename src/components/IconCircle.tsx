@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, getTint, radii, useColors } from '../theme';
+import { type ColorName, getTint, radii, useThemeColors } from '../theme';
 import { Icon, type IconName } from './Icon';
 
 interface IconCircleProps {
@@ -14,7 +14,7 @@ export function IconCircle({
   color = 'accentText',
   diameter = 36,
 }: IconCircleProps): ReactElement {
-  const backgroundColor = getTint(useColors()[color]);
+  const backgroundColor = getTint(useThemeColors()[color]);
   return (
     <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor }]}>
       <Icon name={icon} color={color} size={Math.round(diameter * 0.42)} />

@@ -7,7 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { t } from '../i18n';
-import { spacing, useColors } from '../theme';
+import { spacing, useThemeColors } from '../theme';
 
 interface SkeletonProps {
   style?: StyleProp<ViewStyle>;
@@ -42,5 +42,5 @@ export function SkeletonBlock({
   height = 14,
   borderRadius = 7,
 }: SkeletonBlockProps): ReactElement {
-  return <View style={{ width, height, borderRadius, backgroundColor: useColors().border }} />;
+  return <View style={{ width, height, borderRadius, backgroundColor: useThemeColors().border }} />;
 }

@@ -16,7 +16,7 @@ import {
   sizes,
   spacing,
   ThemeContext,
-  useColors,
+  useThemeColors,
 } from '../theme';
 import { AppText } from './AppText';
 import { IsInsideSheetContext } from './Sheet';
@@ -46,7 +46,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
   // The sheet's own input lifts it above the keyboard, but throws on blur in a browser.
   const isInNativeSheet = useContext(IsInsideSheetContext) && Platform.OS !== 'web';

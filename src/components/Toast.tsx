@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radii, sizes, spacing, useColors } from '../theme';
+import { radii, sizes, spacing, useThemeColors } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { useAnnouncement } from './useAnnouncement';
@@ -13,7 +13,7 @@ interface ToastProps {
 export function Toast({ message, action }: ToastProps): ReactElement {
   useAnnouncement(message);
   return (
-    <View role="alert" style={[styles.toast, { backgroundColor: useColors().surfaceRaised }]}>
+    <View role="alert" style={[styles.toast, { backgroundColor: useThemeColors().surfaceRaised }]}>
       <AppText variant="bodyStrong" style={styles.message}>
         {message}
       </AppText>

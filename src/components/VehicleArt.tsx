@@ -8,6 +8,7 @@ import pickup from '../../assets/images/pickup.png';
 import sedan from '../../assets/images/sedan.png';
 import suv from '../../assets/images/suv.png';
 import { createThemedStyles, radii } from '../theme';
+import { Icon } from './Icon';
 
 const IMAGES_BY_BODY_STYLE = {
   sedan,
@@ -26,16 +27,25 @@ interface VehicleArtProps {
   width: DimensionValue;
 }
 
+/** Without a body style it shows an icon, because a sedan would be wrong for a pickup. */
 export function VehicleArt({ bodyStyle, width }: VehicleArtProps): ReactElement {
+  const style = [useStyles().art, { width }];
+  if (!bodyStyle) {
+    return (
+      <View style={style}>
+        <Icon name="car" size={22} color="info" />
+      </View>
+    );
+  }
   return (
     <Image
-      source={IMAGES_BY_BODY_STYLE[bodyStyle ?? 'sedan']}
+      source={IMAGES_BY_BODY_STYLE[bodyStyle]}
       contentFit="contain"
       // A browser that loads it lazily leaves a gap once the connection drops.
       loading="eager"
       accessibilityLabel=""
       aria-hidden
-      style={{ width, aspectRatio: 2.5 }}
+      style={style}
     />
   );
 }
@@ -50,6 +60,7 @@ export function VehicleThumbnail({ bodyStyle, width }: VehicleArtProps): ReactEl
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  art: { aspectRatio: 2.5, alignItems: 'center', justifyContent: 'center' },
   tile: {
     aspectRatio: 1.5,
     alignItems: 'center',

@@ -1,6 +1,7 @@
+import { toApiError } from '../api/ApiError';
 import type { Resource } from '../api/resource';
+import { findOldestDate } from '../utils/collections';
 import { downloadResource } from './resourceQuery';
-import { toApiError } from './useResource';
 import type { Services } from './useServices';
 
 const PRICE_STALE_TIME_MS = 5 * 60 * 1000;
@@ -42,5 +43,5 @@ export function getStaleTime(snapshots: Snapshot<unknown>[]): number {
 /** The date for "Saved on", which is that of the oldest snapshot, or null if all are live. */
 export function getSavedAt(snapshots: Snapshot<unknown>[], canRefresh: boolean): string | null {
   const savedSnapshots = snapshots.filter(({ isSavedCopy }) => isSavedCopy || !canRefresh);
-  return savedSnapshots.map(({ fetchedAt }) => fetchedAt).sort()[0] ?? null;
+  return findOldestDate(savedSnapshots.map(({ fetchedAt }) => fetchedAt));
 }

@@ -1,25 +1,22 @@
 import type { Schemas, Vehicle } from '../api/types';
 import { t } from '../i18n';
-import { buildChecklistItems, type ChecklistItem } from '../services/checklist/checklistItems';
+import { buildChecklistItems } from '../services/checklist/checklistItems';
+import type { ChecklistContent } from '../services/checklist/checklistText';
 import type { VehicleQuery } from '../services/vehicle/vehicleQuery';
 import { useComplaints } from './useComplaints';
 import { useFuel } from './useFuel';
 import { useRecalls } from './useRecalls';
-import type { ResourceState } from './useResource';
+import { findOldestSavedAt, type ResourceState } from './useResource';
 
-interface Checklist {
-  items: ChecklistItem[];
+interface Checklist extends ChecklistContent {
   isLoading: boolean;
-  /** Why the list is incomplete; empty if it is not. */
-  gapMessages: string[];
-  savedAt: string | null;
   canRetry: boolean;
   retry: () => void;
 }
 
 type Section = [
   name: 'recalls' | 'complaints' | 'fuel',
-  ResourceState<{ isModelMatched: boolean }>,
+  ResourceState<{ isModelMatched: boolean; mayBeIncomplete?: boolean }>,
 ];
 
 function getPlugInPowertrain(fuel: Schemas['FuelResponse'] | undefined): Vehicle['powertrain'] {
@@ -29,6 +26,7 @@ function getPlugInPowertrain(fuel: Schemas['FuelResponse'] | undefined): Vehicle
 
 function getGapMessages([name, state]: Section): string[] {
   if (state.status === 'failed') return [t(`checklist.gaps.${name}.failed`)];
+  if (state.data?.mayBeIncomplete) return [t('checklist.gaps.partialComplaints')];
   return state.data?.isModelMatched === false ? [t(`checklist.gaps.${name}.unmatched`)] : [];
 }
 
@@ -53,7 +51,7 @@ export function useChecklist(query: VehicleQuery): Checklist {
     }),
     isLoading: states.some((state) => state.status === 'loading'),
     gapMessages: sections.flatMap(getGapMessages),
-    savedAt: states.map((state) => state.status === 'ready' && state.savedAt).find(Boolean) || null,
+    savedAt: findOldestSavedAt(states),
     canRetry: states.some((state) => state.status === 'failed'),
     retry: () => states.forEach((state) => state.retry()),
   };

@@ -6,7 +6,7 @@ import {
 } from '../api/report';
 import type { ComparedCar } from '../services/compare/comparison';
 import type { GarageEntry } from '../services/garage/garageEntry';
-import { useResource } from './useResource';
+import { findOldestSavedAt, useResource } from './useResource';
 
 export type ComparedEntries = [GarageEntry, GarageEntry, GarageEntry?];
 
@@ -35,7 +35,7 @@ export function useComparedCars([first, second, third]: ComparedEntries): Compar
   const readySections = sections.filter((section) => section.status === 'ready');
   return {
     cars,
-    savedAt: readySections.flatMap(({ savedAt }) => savedAt ?? []).sort()[0] ?? null,
+    savedAt: findOldestSavedAt(sections),
     isRefreshing: readySections.some(({ isRefreshing }) => isRefreshing),
     retryAll: () => sections.forEach(({ retry }) => retry()),
   };

@@ -1,12 +1,11 @@
 import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
-import type { ApiError } from '../api/ApiError';
+import { type ApiError, toApiError } from '../api/ApiError';
 import { buildComplaintsResource, type ComplaintFilters } from '../api/report';
 import type { Schemas } from '../api/types';
 import { joinComplaintPages } from '../services/report/complaints';
 import type { VehicleQuery } from '../services/vehicle/vehicleQuery';
 import { buildResourceQuery } from './resourceQuery';
-import { toApiError } from './useResource';
 import { useServices } from './useServices';
 
 export interface ComplaintPages {
@@ -34,15 +33,18 @@ export function useComplaintPages(query: VehicleQuery, filters: ComplaintFilters
       buildResourceQuery(services, buildComplaintsResource(query, filters, index + 1)),
     ),
   });
-  const pages = results.flatMap(({ data }) => data ?? []);
+  const pages = results.flatMap(({ data }) => (data?.isModelMatched ? data : []));
   const last = results[pageCount - 1];
-  const error = last?.error && !last.data && !last.isFetching ? toApiError(last.error) : null;
-  const hasNextPage = last?.data?.hasNextPage ?? false;
+  // The totals were matched, so an unmatched page is a failure and not an empty result.
+  const lastPage = last?.data?.isModelMatched ? last.data : undefined;
+  const hasFailed = last && !lastPage && !last.isPending && !last.isFetching;
+  const error = hasFailed ? toApiError(last.error) : null;
+  const hasNextPage = lastPage?.hasNextPage ?? false;
 
   return {
     complaints: joinComplaintPages(pages),
     filteredCount: pages[0]?.filteredCount,
-    isLoading: !last?.data && !error,
+    isLoading: !lastPage && !error,
     error,
     loadNextPage: () => hasNextPage && setPaging({ listKey, pageCount: pageCount + 1 }),
     retry: () => void last?.refetch(),

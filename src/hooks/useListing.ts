@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
+import { toApiError } from '../api/ApiError';
 import { buildListingResource, type Listing } from '../api/listings';
 import type { Resource } from '../api/resource';
 import type { Schemas } from '../api/types';
@@ -13,7 +14,7 @@ import {
 } from './listingSnapshots';
 import { useIsOnline } from './useIsOnline';
 import { findSearchResult, invalidateSearches } from './useListings';
-import { type ResourceState, toApiError } from './useResource';
+import type { ResourceState } from './useResource';
 import { type Services, useServices } from './useServices';
 
 /** A search result stands in for the detail, and has no `comparablePrices`. */

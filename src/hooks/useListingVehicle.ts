@@ -1,3 +1,4 @@
+import { isUnsupportedVinError } from '../api/ApiError';
 import type { Listing } from '../api/listings';
 import { buildVehicleQuery, type VehicleQuery } from '../services/vehicle/vehicleQuery';
 import { useVinDecode } from './useVinDecode';
@@ -12,8 +13,7 @@ export interface ListingVehicle {
 /** The vehicle that a listing's report is about. Dealers' model names are too loose to come first. */
 export function useListingVehicle({ vin, year, make, model, trim }: Listing): ListingVehicle {
   const decode = useVinDecode(vin);
-  const isUnsupported =
-    decode.status === 'failed' && ['not_found', 'invalid'].includes(decode.error.kind);
+  const isUnsupported = decode.status === 'failed' && isUnsupportedVinError(decode.error);
   return {
     status: isUnsupported ? 'ready' : decode.status,
     query: buildVehicleQuery({ ...(decode.data ?? { year, make, model, trim }), vin }),

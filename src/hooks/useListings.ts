@@ -6,9 +6,10 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import type { ApiError } from '../api/ApiError';
+import { type ApiError, toApiError } from '../api/ApiError';
 import { buildListingsResource, type Listing, type ListingSearch } from '../api/listings';
 import type { Schemas } from '../api/types';
+import { deduplicateById } from '../utils/collections';
 import {
   getSavedAt,
   getStaleTime,
@@ -17,7 +18,6 @@ import {
   type Snapshot,
 } from './listingSnapshots';
 import { useIsOnline } from './useIsOnline';
-import { toApiError } from './useResource';
 import { useServices } from './useServices';
 
 const SEARCH_QUERY_KEY = ['listingSearch'];
@@ -40,8 +40,7 @@ export type ListingsState = { refresh(): Promise<void> } & (
 
 /** An import between two page loads shifts the rows, so a car can arrive twice. */
 function mergePages(pages: Page[]): Listing[] {
-  const listings = pages.flatMap(({ payload }) => payload.listings);
-  return [...new Map(listings.map((listing) => [listing.id, listing])).values()];
+  return deduplicateById(pages.flatMap(({ payload }) => payload.listings));
 }
 
 /** Loads the pages of `search` while the screen is focused, and again once they are stale. */

@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { ApiError, type FailureKind } from '../api/ApiError';
+import { ApiError, type FailureKind, toApiError } from '../api/ApiError';
 import { buildPostalResource } from '../api/postal';
 import { t } from '../i18n';
 import { buildPostalLocation, parsePostalCode } from '../services/listings/searchLocation';
 import { updateSettings } from '../store/settingsStore';
 import { downloadResource } from './resourceQuery';
-import { toApiError } from './useResource';
 import { useServices } from './useServices';
 
 const ERROR_KEYS = {

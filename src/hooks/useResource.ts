@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { ApiError } from '../api/ApiError';
+import { type ApiError, toApiError } from '../api/ApiError';
 import type { Resource } from '../api/resource';
+import { findOldestDate } from '../utils/collections';
 import { buildResourceQuery, getFetchedAt, isExpired } from './resourceQuery';
 import { useIsOnline } from './useIsOnline';
 import { useServices } from './useServices';
@@ -16,10 +17,6 @@ export type ResourceState<Data> = { retry: () => void } & (
       savedAt: string | null;
     }
 );
-
-export function toApiError(error: unknown): ApiError {
-  return error instanceof ApiError ? error : new ApiError('failed');
-}
 
 /** Loads `resource` through the device cache. While `isEnabled` is false it stays loading. */
 export function useResource<Data extends object>(
@@ -41,4 +38,11 @@ export function useResource<Data extends object>(
   }
   if (error && !isFetching) return { status: 'failed', error: toApiError(error), retry };
   return { status: 'loading', retry };
+}
+
+/** The date for one "Saved on" that covers all of `states`, or null if none shows a saved copy. */
+export function findOldestSavedAt(states: ResourceState<unknown>[]): string | null {
+  return findOldestDate(
+    states.flatMap((state) => (state.status === 'ready' && state.savedAt) || []),
+  );
 }

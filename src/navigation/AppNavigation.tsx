@@ -6,6 +6,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { type ReactElement, useContext, useMemo } from 'react';
+import { useSystemAppearance } from '../hooks/useSystemAppearance';
 import { colorsByScheme, ThemeContext } from '../theme';
 import { BackgroundSync } from './BackgroundSync';
 import { RootNavigator } from './RootNavigator';
@@ -14,6 +15,7 @@ import { linking } from './linking';
 
 export function AppNavigation({ initialState }: { initialState?: InitialState }): ReactElement {
   const scheme = useContext(ThemeContext);
+  useSystemAppearance();
   const theme = useMemo(() => {
     const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
     const { background } = colorsByScheme[scheme];

@@ -1,12 +1,18 @@
 import { z } from 'zod';
+import { buildLenientArraySchema } from '../services/storage/versionedValue';
 import { createPersistedStore } from './createPersistedStore';
 
 const checklistSchema = z.object({
   checkedItemIdsByVehicleId: z.record(z.string(), z.array(z.string())),
 });
 
+/** One car's invalid ticks do not cost the others theirs. */
+const salvageSchema = z.object({
+  checkedItemIdsByVehicleId: z.record(z.string(), buildLenientArraySchema(z.string()).catch([])),
+});
+
 export const checklistStore = createPersistedStore<z.infer<typeof checklistSchema>>(
-  { key: 'lotlantern.checklists', version: 1, schema: checklistSchema },
+  { key: 'lotlantern.checklists', version: 1, schema: checklistSchema, salvageSchema },
   { checkedItemIdsByVehicleId: {} },
 );
 

@@ -9,6 +9,7 @@ import {
   undoRemovals,
 } from '../services/garage/entryList';
 import {
+  applyVinDecode,
   buildGarageEntry,
   type EntryDetails,
   type GarageEntry,
@@ -82,6 +83,10 @@ function updateEntry(id: string, reduce: (entry: GarageEntry) => GarageEntry): P
 
 export function updateEntryDetails(id: string, details: EntryDetails): Promise<boolean> {
   return updateEntry(id, (entry) => ({ ...entry, ...details }));
+}
+
+export function recordVinDecode(id: string, decodedQuery: VehicleQuery): Promise<boolean> {
+  return updateEntry(id, (entry) => applyVinDecode(entry, decodedQuery));
 }
 
 export function recordRecallCheck(

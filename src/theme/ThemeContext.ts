@@ -4,7 +4,7 @@ import { type Colors, type ColorScheme, colorsByScheme } from './colors';
 
 export const ThemeContext = createContext<ColorScheme>('dark');
 
-export function useColors(): Colors {
+export function useThemeColors(): Colors {
   return colorsByScheme[useContext(ThemeContext)];
 }
 

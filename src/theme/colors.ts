@@ -12,7 +12,7 @@ const fixedColors = {
   mediaBackground: '#000000',
 };
 
-const darkColors = {
+const darkSchemeColors = {
   ...fixedColors,
   background: '#0c1426',
   surface: '#17233f',
@@ -27,10 +27,10 @@ const darkColors = {
   chartBar: '#4a6299',
 };
 
-export type Colors = typeof darkColors;
+export type Colors = typeof darkSchemeColors;
 export type ColorName = keyof Colors;
 
-const lightColors: Colors = {
+const lightSchemeColors: Colors = {
   ...fixedColors,
   background: '#f3f5f9',
   surface: '#ffffff',
@@ -45,7 +45,10 @@ const lightColors: Colors = {
   chartBar: '#7e90b5',
 };
 
-export const colorsByScheme: Record<ColorScheme, Colors> = { dark: darkColors, light: lightColors };
+export const colorsByScheme: Record<ColorScheme, Colors> = {
+  dark: darkSchemeColors,
+  light: lightSchemeColors,
+};
 
 export const gradients = {
   hero: ['#2563eb', '#1e3a8a'],

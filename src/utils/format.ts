@@ -32,3 +32,8 @@ export function formatTimeAgo(isoDate: string): string {
 export function joinParts(parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Joins the lines that are present into one message. */
+export function joinLines(lines: (string | null | undefined | false)[]): string {
+  return lines.filter((line) => typeof line === 'string').join('\n');
+}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { createThemedStyles, radii, sizes, spacing, useColors } from '../../theme';
+import { createThemedStyles, radii, sizes, spacing, useThemeColors } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -25,7 +25,7 @@ export function DropdownTrigger({
   onPress,
 }: DropdownTriggerProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const text = selectedLabel ?? placeholder;
   return (
     <Touchable

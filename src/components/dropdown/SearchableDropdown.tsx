@@ -2,7 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { t } from '../../i18n';
-import { createThemedStyles, radii, spacing, useColors } from '../../theme';
+import { createThemedStyles, radii, spacing, useThemeColors } from '../../theme';
 import { buildSearchKey } from '../../utils/searchKey';
 import { AppText } from '../AppText';
 import { OptionList, OptionRow, type OptionsProps } from '../OptionList';
@@ -33,7 +33,7 @@ export function SearchableDropdown<Value extends string | number>({
   isLoading,
 }: SearchableDropdownProps<Value>): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const dropdownRef = useRef<IDropdownRef>(null);
   const [searchText, setSearchText] = useState('');
   const [isSheetOpen, setIsSheetOpen] = useState(false);

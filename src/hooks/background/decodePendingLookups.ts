@@ -1,3 +1,4 @@
+import { isUnsupportedVinError } from '../../api/ApiError';
 import { buildVinResource } from '../../api/report';
 import { t } from '../../i18n';
 import {
@@ -7,7 +8,6 @@ import {
 } from '../../store/recentLookupsStore';
 import { showToast } from '../../store/toastStore';
 import { buildResourceQuery } from '../resourceQuery';
-import { toApiError } from '../useResource';
 import { runTasks, type TaskContext } from './runTasks';
 
 /** An unsupported VIN is removed. After any other failure, the lookup stays pending. */
@@ -21,7 +21,7 @@ export async function decodePendingLookups({
       const query = buildResourceQuery(services, buildVinResource(vin));
       await resolvePendingLookup({ ...(await queryClient.fetchQuery(query)), vin });
     } catch (error) {
-      if (toApiError(error as Error).kind !== 'not_found') throw error;
+      if (!isUnsupportedVinError(error)) throw error;
       await removeRecentLookup(vin);
       showToast({ message: t('garage.pendingVinUnsupported', { vin }) });
     }

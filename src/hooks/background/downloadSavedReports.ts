@@ -3,11 +3,13 @@ import type { Resource } from '../../api/resource';
 import { useGarage } from '../../store/garageStore';
 import { buildResourceQuery, isComplete, readDeviceCopy } from '../resourceQuery';
 import { checkRecalls } from './checkRecalls';
+import { decodeSavedVins } from './decodeSavedVins';
 import { runTasks, type TaskContext } from './runTasks';
 
-/** Gives each new entry its recall count, then downloads the sections that the device lacks. */
+/** Gives each new entry its vehicle and recall count, then downloads the sections that the device lacks. */
 export async function downloadSavedReports(context: TaskContext): Promise<void> {
   const { services, queryClient, signal } = context;
+  await decodeSavedVins(context);
   const { entries } = useGarage.getState();
   if (entries.length === 0) return;
   const uncheckedEntries = entries.filter(({ lastCheckedAt }) => lastCheckedAt === null);

@@ -1,6 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import createLimit from 'p-limit';
-import { toApiError } from '../useResource';
+import { toApiError } from '../../api/ApiError';
 import type { Services } from '../useServices';
 
 /** Leaves connections free for the screen that the shopper is reading. */

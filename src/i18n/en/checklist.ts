@@ -45,6 +45,7 @@ export const checklist = {
   },
   incomplete: 'This list is incomplete',
   gaps: {
+    partialComplaints: "Some of this year's complaints may be missing.",
     recalls: {
       failed: "Recalls didn't load.",
       unmatched: "We couldn't match this model's recalls.",

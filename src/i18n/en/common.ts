@@ -24,6 +24,7 @@ export const common = {
   offlineTitle: "You're offline",
   offlineMessage: "This will load when you're back online.",
   stars: '{{count}} of 5 stars',
+  newRecall: 'New recall',
   notRated: 'Not rated',
   doNotDrive: 'Do not drive',
   parkOutside: 'Park outside',

@@ -36,7 +36,7 @@ export const compare = {
   componentShare: '{{percent}}% of complaints',
   pre2011: 'Pre-2011 scale',
   notComparable: 'Pre-2011 scale, not comparable',
-  severalVersions: 'Varies by version',
+
   onGasoline: 'On gasoline',
   bothFuels: 'Gasoline and electricity',
   electricity: 'Electricity',

@@ -22,7 +22,7 @@ export const componentChecks = {
     check: 'Start it cold: listen for knocks, and look for smoke or a warning light',
   },
   equipment: {
-    question: 'Which accessories were added, and who fitted them?',
+    question: 'Which accessories were added, and who installed them?',
     check: 'While parked, try each accessory and look for loose wires',
   },
   exterior_lighting: {

@@ -75,7 +75,7 @@ export const listings = {
   },
   list: {
     failedTitle: "Cars didn't load",
-    failedMessage: 'The search took too long or went wrong. Try again in a moment.',
+    failedMessage: "We couldn't finish the search. Try again in a moment.",
     emptyTitle: 'No cars found; widen radius.',
     emptyMessage: 'Nothing matches within {{radius}}.',
     widenRadius: 'Search within {{radius}}',
@@ -99,7 +99,6 @@ export const listings = {
     researchVin: 'Research this VIN',
     priceCutOn: 'Price cut {{amount}} on {{date}}',
     caveat: 'The dealer supplies the price and details. Confirm them before you go.',
-    shareVin: 'VIN {{vin}}',
   },
   price: {
     below: '{{amount}} below the middle price',
@@ -116,15 +115,14 @@ export const listings = {
     partialScope: 'For this model year; may be incomplete',
     recalls: {
       failed: "Recalls didn't load",
-      unmatched: 'Recalls unknown',
-      none: 'No open recalls found',
+      unknown: 'Recalls unknown',
     },
     complaints: {
       failed: "Complaints didn't load",
-      unmatched: 'Complaints unknown',
+      unknown: 'Complaints unknown',
       none: 'No complaints found',
     },
-    unmatched: "We couldn't match this model",
+
     retry: 'Tap to try again',
   },
   gallery: {

@@ -2,7 +2,7 @@ export const report = {
   title: 'Report',
   sectionsLabel: 'Report sections',
   seeListings: 'See cars for sale',
-  lookUpByModel: 'Look up by year/make/model',
+
   notAvailable: 'Not available',
   mayBeIncomplete: 'May be incomplete',
   tabs: {
@@ -73,7 +73,6 @@ export const report = {
     title: "We couldn't match this model",
     message: '{{agency}} may list it under another name. {{caveat}}',
     value: 'Unknown',
-    detail: "We couldn't match this model",
   },
   overview: {
     beforeYouBuy: 'Before you buy',
@@ -93,9 +92,10 @@ export const report = {
     noneListed: 'None listed for this year',
     latest: 'Latest: {{month}}',
     listed: 'For this model year',
-    newRecall: 'New recall',
+
     aftermarket: 'Aftermarket part',
-    aftermarketNote: 'This recalls a part sold separately. It applies only if one was fitted.',
+    aftermarketNote:
+      'This recall covers a part sold separately. It applies only if one was installed.',
     variant: 'Listed for {{names}}',
     consequence: 'What can happen',
     remedy: 'The fix',
@@ -227,8 +227,8 @@ export const report = {
     plugInFuels: '{{fuel}} and electricity',
     fields: {
       milesPerYear: { us: 'Miles a year', metric: 'Kilometers a year' },
-      fuelPrice: { us: 'Price a gallon', metric: 'Price a liter' },
-      electricityPrice: { us: 'Price a kWh', metric: 'Price a kWh' },
+      fuelPrice: { us: 'Price per gallon', metric: 'Price per liter' },
+      electricityPrice: { us: 'Price per kWh', metric: 'Price per kWh' },
     },
     origins: {
       settings: 'Your default',
@@ -242,7 +242,7 @@ export const report = {
     periods: { allTime: 'All time', firstThreeYears: 'First 3 years' },
     mostComplaints: {
       allTime: '{{year}} drew the most complaints',
-      firstThreeYears: '{{year}} drew the most early on',
+      firstThreeYears: '{{year}} drew the most early complaints',
     },
     tie: '{{count}} years tie for the most complaints',
     noComplaints: 'No complaints in {{count}} compared years',
@@ -293,6 +293,7 @@ export const report = {
       second: '2nd',
       third: '3rd',
       nth: '{{rank}}th',
+      allEqual: 'Same number of complaints in all {{count}} years',
       notRanked: 'Not ranked',
       incomplete: "This year's count may be incomplete",
       unknown: "This year's count is unknown",

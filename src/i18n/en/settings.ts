@@ -10,13 +10,13 @@ export const settings = {
   },
   priceOverride: {
     title: { us: 'Fuel price', metric: 'Fuel price' },
-    field: { us: 'Price a gallon', metric: 'Price a liter' },
+    field: { us: 'Price per gallon', metric: 'Price per liter' },
     value: { us: '{{value}} a gallon', metric: '{{value}} a liter' },
     hint: 'Replaces the national average for every grade of gasoline, and for diesel.',
   },
   electricityPriceOverride: {
     title: { us: 'Electricity price', metric: 'Electricity price' },
-    field: { us: 'Price a kWh', metric: 'Price a kWh' },
+    field: { us: 'Price per kWh', metric: 'Price per kWh' },
     value: { us: '{{value}} a kWh', metric: '{{value}} a kWh' },
     hint: "For electric cars and plug-in hybrids. You'll find it on your electric bill.",
   },

@@ -2,8 +2,8 @@ import { act, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { VIN } from '../../../test/factories/report';
 import { registerListings } from '../../../test/fakes/fakeListings';
+import { pressButton } from '../../../test/pressButton';
 import { renderApp } from '../../../test/renderApp';
-import { pressButton } from '../../../test/renderGarage';
 import { createReportServices, openReport, waitUntilLoaded } from '../../../test/reportScreen';
 import { App } from '../../App';
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Icon } from '../../components/Icon';
+import { Checkbox } from '../../components/Checkbox';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
 import { t } from '../../i18n';
 import type { ChecklistItem, ChecklistItemLink } from '../../services/checklist/checklistItems';
-import { createThemedStyles, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 interface ChecklistRowProps {
   item: ChecklistItem;
@@ -21,7 +21,6 @@ export function ChecklistRow({
   onToggle,
   onOpenLink,
 }: ChecklistRowProps): ReactElement {
-  const styles = useStyles();
   const { title, detail, urgency, link } = item;
   return (
     <View style={styles.row}>
@@ -31,9 +30,7 @@ export function ChecklistRow({
         onPress={onToggle}
         style={[styles.toggle, !link && styles.toggleWithoutLink]}
       >
-        <View style={[styles.box, isChecked && styles.checkedBox]}>
-          {isChecked && <Icon name="check" size={13} color="onAccent" />}
-        </View>
+        <Checkbox isChecked={isChecked} />
         <View style={styles.text}>
           <AppText variant="bodyStrong" color={urgency ? 'danger' : 'text'}>
             {title}
@@ -60,7 +57,7 @@ export function ChecklistRow({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   toggle: {
     flex: 1,
@@ -70,15 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.md,
   },
   toggleWithoutLink: { paddingRight: spacing.lg },
-  box: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: 8,
-    borderWidth: 2,
-    borderColor: colors.textMuted,
-  },
-  checkedBox: { borderColor: colors.accent, backgroundColor: colors.accent },
   text: { flex: 1, gap: 2 },
-}));
+});

@@ -10,8 +10,7 @@ import { t } from '../../i18n';
 import type { Cell } from '../../services/compare/comparison';
 import { formatCell } from '../../services/compare/comparisonText';
 import { fonts, spacing } from '../../theme';
-
-const URGENT_ICONS = { doNotDrive: 'ban', parkOutside: 'fire' } as const;
+import { URGENT_ICONS } from '../report/icons';
 
 interface CellProps {
   cell: Cell;

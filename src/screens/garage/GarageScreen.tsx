@@ -1,22 +1,21 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useMemo, useRef } from 'react';
-import { type FlatList, RefreshControl, StyleSheet } from 'react-native';
+import { type FlatList, StyleSheet } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import { useShallow } from 'zustand/react/shallow';
 import { Screen, screenStyles } from '../../components/Screen';
+import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import { useGarageRefresh } from '../../hooks/useGarageRefresh';
 import { useServices } from '../../hooks/useServices';
 import type { TabScreenProps } from '../../navigation/routes';
 import { removeEntryWithUndo } from '../../store/garageRemoval';
 import { useGarage } from '../../store/garageStore';
-import { useColors } from '../../theme';
 import { EmptyGarage } from './EmptyGarage';
 import { type EntryActions, EntryCard } from './EntryCard';
 import { GarageHeader } from './GarageHeader';
 import { useDetailsSheet } from './useDetailsSheet';
 
 export function GarageScreen({ navigation }: TabScreenProps<'Garage'>): ReactElement {
-  const colors = useColors();
   const { haptics } = useServices();
   const entryIds = useGarage(useShallow(({ entries }) => entries.map(({ id }) => id)));
   const { isRefreshing, refreshAll } = useGarageRefresh();
@@ -49,15 +48,7 @@ export function GarageScreen({ navigation }: TabScreenProps<'Garage'>): ReactEle
         windowSize={7}
         ListHeaderComponent={<GarageHeader entryIds={entryIds} />}
         ListEmptyComponent={<EmptyGarage onLookUp={() => navigation.navigate('Home')} />}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refreshAll}
-            tintColor={colors.textMuted}
-            colors={[colors.accentText]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={<ThemedRefreshControl refreshing={isRefreshing} onRefresh={refreshAll} />}
         contentContainerStyle={[screenStyles.tabContent, styles.content]}
       />
       {detailsSheet}

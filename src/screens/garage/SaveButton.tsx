@@ -8,7 +8,7 @@ import { MAX_ENTRY_COUNT, type Offer } from '../../services/garage/garageEntry';
 import { getVehicleId, type VehicleQuery } from '../../services/vehicle/vehicleQuery';
 import { addGarageEntry, useGarageEntry } from '../../store/garageStore';
 import { showToast } from '../../store/toastStore';
-import { useColors } from '../../theme';
+import { useThemeColors } from '../../theme';
 
 // The solid icon font has no outlined star.
 const STAR_PATH = 'M12 2.6l3 6.1 6.7 1-4.9 4.7 1.2 6.7-6-3.2-6 3.2 1.2-6.7-4.9-4.7 6.7-1z';
@@ -19,7 +19,7 @@ interface SaveButtonProps extends Offer {
 
 /** A header's star. It only saves: a car is removed in the Garage, where Undo is offered. */
 export function SaveButton({ query, price, mileage }: SaveButtonProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const { haptics } = useServices();
   const isSaved = useGarageEntry(getVehicleId(query)) !== undefined;
 

@@ -33,7 +33,7 @@ export function RecentLookups({ onOpen }: RecentLookupsProps): ReactElement {
       <CardGroup>
         {lookups.length === 0 && (
           <ListRow
-            leading={<VehicleThumbnail width={THUMBNAIL_WIDTH} />}
+            leading={<VehicleThumbnail bodyStyle="sedan" width={THUMBNAIL_WIDTH} />}
             title={t('home.recent.emptyTitle')}
             subtitle={t('home.recent.emptyMessage')}
           />

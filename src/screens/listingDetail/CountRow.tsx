@@ -6,12 +6,13 @@ import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import type { ResourceState } from '../../hooks/useResource';
 import { t } from '../../i18n';
 import type { CountDescription } from '../../services/listings/modelYearCounts';
+import { formatSavedOn } from '../../services/share/savedOnText';
 import { radii, spacing } from '../../theme';
-import { formatDate, joinParts } from '../../utils/format';
+import { joinParts } from '../../utils/format';
+import { SECTION_ICONS } from '../report/icons';
 
 export type CountSection = 'recalls' | 'complaints';
 
-const ICONS = { recalls: 'triangle-exclamation', complaints: 'comment-dots' } as const;
 const COLORS = { urgent: 'danger', normal: 'accentText', unknown: 'textMuted' } as const;
 
 interface CountRowProps<Data> {
@@ -31,12 +32,12 @@ export function CountRow<Data>({
     return <PendingCountRow section={section} status={state.status} onRetry={state.retry} />;
   }
   const { title, detail, tone } = describe(state.data);
-  const savedOn = state.savedAt && t('common.savedOn', { date: formatDate(state.savedAt) });
+
   return (
     <ListRow
-      leading={<IconCircle icon={ICONS[section]} color={COLORS[tone]} />}
+      leading={<IconCircle icon={SECTION_ICONS[section]} color={COLORS[tone]} />}
       title={title}
-      subtitle={joinParts([detail, savedOn])}
+      subtitle={joinParts([detail, formatSavedOn(state.savedAt)])}
       onPress={onPress}
     />
   );

@@ -63,7 +63,7 @@ export function ListingDetailContent({
         <IconButton
           icon="arrow-up-from-bracket"
           label={t('common.share')}
-          onPress={() => shareText(buildListingShareText(listing, units))}
+          onPress={() => shareText(buildListingShareText(listing, units, savedAt))}
         />
         <SaveButton query={vehicle.query} price={price} mileage={mileage} />
       </ScreenHeader>

@@ -4,7 +4,7 @@ import Svg, { Circle, Line } from 'react-native-svg';
 import { AppText } from '../../components/AppText';
 import { t } from '../../i18n';
 import { buildPricePlot } from '../../services/listings/pricePlot';
-import { createThemedStyles, radii, spacing, useColors } from '../../theme';
+import { createThemedStyles, radii, spacing, useThemeColors } from '../../theme';
 import { formatDollars } from '../../utils/format';
 
 const AXIS_HEIGHT = 24;
@@ -24,7 +24,7 @@ export function PriceDotPlot({
   comparablePrices,
 }: PriceDotPlotProps): ReactElement {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const { lowest, highest, getPosition } = buildPricePlot(price, comparablePrices);
   const getX = (value: number) => `${AXIS_INSET + (100 - 2 * AXIS_INSET) * getPosition(value)}%`;
   const medianX = getX(medianPrice);

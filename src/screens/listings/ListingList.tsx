@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Listing } from '../../api/listings';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FailureCard } from '../../components/StateCard';
+import { ThemedRefreshControl } from '../../components/ThemedRefreshControl';
 import type { ListingsState, LoadedListings } from '../../hooks/useListings';
 import { t } from '../../i18n';
 import { formatRadius } from '../../services/listings/radius';
 import { useSettings } from '../../store/settingsStore';
-import { spacing, useColors } from '../../theme';
+import { spacing } from '../../theme';
 import { ListingCard } from './ListingCard';
 import { ListingSkeleton } from './ListingSkeleton';
 
@@ -27,7 +28,7 @@ interface ListingListProps {
 
 export function ListingList({ state, bottomPadding, children }: ListingListProps): ReactElement {
   const navigation = useNavigation();
-  const colors = useColors();
+
   const [isPulling, setIsPulling] = useState(false);
   const loaded = state.status === 'ready' ? state : null;
   const openListing = useCallback(
@@ -56,15 +57,7 @@ export function ListingList({ state, bottomPadding, children }: ListingListProps
       onEndReachedThreshold={NEXT_PAGE_THRESHOLD}
       // By default, cars that a refresh adds at the top would stay out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <RefreshControl
-          refreshing={isPulling}
-          onRefresh={handlePull}
-          tintColor={colors.accentText}
-          colors={[colors.accentText]}
-          progressBackgroundColor={colors.surface}
-        />
-      }
+      refreshControl={<ThemedRefreshControl refreshing={isPulling} onRefresh={handlePull} />}
       // Lets a keyboard scroll the skeleton, which has no control to focus.
       tabIndex={loaded ? undefined : 0}
       contentContainerStyle={{ ...styles.content, paddingBottom: bottomPadding }}

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SavedBanner } from '../../components/SavedBanner';
-import { useDeviceLocationSync } from '../../hooks/useDeviceLocation';
+import { useDeviceLocationSync } from '../../hooks/useDeviceLocationSync';
 import { useListings } from '../../hooks/useListings';
 import { t } from '../../i18n';
 import {

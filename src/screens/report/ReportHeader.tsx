@@ -1,16 +1,23 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDeviceActions } from '../../hooks/useDeviceActions';
+import { findOldestSavedAt } from '../../hooks/useResource';
 import { t } from '../../i18n';
 import { listUrgentNotices } from '../../services/report/recalls';
 import { buildReportText } from '../../services/report/reportText';
-import { formatVehicleTitleWithTrim } from '../../services/vehicle/vehicleText';
+import { DATA_SECTIONS } from '../../services/report/sections';
+import { formatShortVehicleTitle } from '../../services/vehicle/vehicleText';
 import { MAX_BAR_FONT_SCALE } from '../../theme';
 import { SaveButton } from '../garage/SaveButton';
 import { useReport, useReportNavigation } from './ReportContext';
 import { useAllSummaries } from './useSummaries';
+
+/** The width that the header's three buttons and its padding take. */
+const HEADER_CONTROLS_WIDTH = 160;
+const AVERAGE_CHARACTER_WIDTH = 8.8;
 
 export function VinSubtitle({ vin }: { vin: string }): ReactElement {
   return (
@@ -32,7 +39,8 @@ function ShareButton(): ReactElement {
   const sections = useAllSummaries();
   const shareReport = () => {
     const urgentNotices = listUrgentNotices(sections.recalls.state.data?.recalls ?? []);
-    return shareText(buildReportText(chosenQuery, sections, urgentNotices));
+    const savedAt = findOldestSavedAt(DATA_SECTIONS.map((section) => sections[section].state));
+    return shareText(buildReportText(chosenQuery, sections, urgentNotices, savedAt));
   };
   return (
     <IconButton icon="arrow-up-from-bracket" label={t('common.share')} onPress={shareReport} />
@@ -43,9 +51,13 @@ function ShareButton(): ReactElement {
 export function ReportHeader({ isVehicleShown }: { isVehicleShown: boolean }): ReactElement {
   const navigation = useReportNavigation();
   const { chosenQuery } = useReport();
+  const { width, fontScale } = useWindowDimensions();
+  const maxTitleLength = (width - HEADER_CONTROLS_WIDTH) / (AVERAGE_CHARACTER_WIDTH * fontScale);
   return (
     <ScreenHeader
-      title={isVehicleShown ? formatVehicleTitleWithTrim(chosenQuery) : t('report.title')}
+      title={
+        isVehicleShown ? formatShortVehicleTitle(chosenQuery, maxTitleLength) : t('report.title')
+      }
       subtitle={isVehicleShown && chosenQuery.vin ? <VinSubtitle vin={chosenQuery.vin} /> : null}
       onBack={navigation.goBack}
     >

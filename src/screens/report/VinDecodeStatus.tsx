@@ -1,6 +1,6 @@
 import { type ReactElement, useEffect } from 'react';
 import { ScrollView } from 'react-native';
-import type { ApiError } from '../../api/ApiError';
+import { type ApiError, isUnsupportedVinError } from '../../api/ApiError';
 import type { Schemas } from '../../api/types';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
@@ -29,8 +29,12 @@ function UnsupportedVehicle({ error }: { error: ApiError }): ReactElement {
     navigation.replace('Picker', { year: year ?? undefined, make: make ?? undefined });
   useAnnouncement(title);
   return (
-    <StateCard illustration={<VehicleArt width={200} />} title={title} message={message}>
-      <Button label={t('report.lookUpByModel')} onPress={openPicker} />
+    <StateCard
+      illustration={<VehicleArt bodyStyle="sedan" width={200} />}
+      title={title}
+      message={message}
+    >
+      <Button label={t('home.lookUp')} onPress={openPicker} />
     </StateCard>
   );
 }
@@ -71,7 +75,7 @@ export function VinDecodeStatus({ vin, decode }: VinDecodeStatusProps): ReactEle
   function renderStatus() {
     if (decode.status !== 'failed') return <OverviewSkeleton />;
     const { error, retry } = decode;
-    return error.kind === 'not_found' || error.kind === 'invalid' ? (
+    return isUnsupportedVinError(error) ? (
       <UnsupportedVehicle error={error} />
     ) : (
       <DecodeFailure vin={vin} error={error} onRetry={retry} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type LayoutRectangle, StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { useColors } from '../../theme';
+import { useThemeColors } from '../../theme';
 
 const RADIUS = 16;
 const CORNER_LENGTH = 14;
@@ -28,7 +28,7 @@ interface FramingBoxProps {
 
 /** Dims the camera outside `area`, and marks its corners. */
 export function FramingBox({ area, hasMatch }: FramingBoxProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const corners = buildCorners(area);
   return (
     <Svg width="100%" height="100%" style={StyleSheet.absoluteFill} aria-hidden>

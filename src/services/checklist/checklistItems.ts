@@ -1,6 +1,7 @@
 import type { Component, Schemas, Vehicle } from '../../api/types';
 import { t } from '../../i18n';
 import { type CheckableComponent, componentChecks } from '../../i18n/en/componentChecks';
+import { isUrgent, type UrgentNotice } from '../report/recalls';
 
 const TOP_COMPONENT_COUNT = 3;
 
@@ -17,7 +18,7 @@ export interface ChecklistItem {
   group: (typeof CHECKLIST_GROUPS)[number];
   title: string;
   detail: string;
-  urgency?: 'doNotDrive' | 'parkOutside';
+  urgency?: UrgentNotice['kind'];
   link?: ChecklistItemLink;
 }
 
@@ -105,9 +106,7 @@ function buildEveryCarItems(): ChecklistItem[] {
 export function buildChecklistItems(evidence: ChecklistEvidence): ChecklistItem[] {
   const hasPlug = evidence.powertrain === 'electric' || evidence.powertrain === 'plug_in_hybrid';
   return [
-    ...evidence.recalls
-      .filter((recall) => recall.isDoNotDrive || recall.isParkOutside)
-      .map(buildRecallItem),
+    ...evidence.recalls.filter(isUrgent).map(buildRecallItem),
     ...buildComponentItems(evidence),
     ...(hasPlug ? buildBatteryItems() : []),
     ...buildEveryCarItems(),

@@ -1,12 +1,21 @@
 import { t } from '../../i18n';
-import { buildReportLink, joinLines } from '../share/shareLinks';
+import { joinLines } from '../../utils/format';
+import { formatSavedOn } from '../share/savedOnText';
+import { buildReportLink } from '../share/shareLinks';
 import type { VehicleQuery } from '../vehicle/vehicleQuery';
 import { formatVehicleTitle } from '../vehicle/vehicleText';
 import { CHECKLIST_GROUPS, type ChecklistItem, hasDoNotDriveItem } from './checklistItems';
 
+export interface ChecklistContent {
+  items: ChecklistItem[];
+  /** Why the list is incomplete; empty if it is not. */
+  gapMessages: string[];
+  savedAt: string | null;
+}
+
 export function buildChecklistText(
   query: VehicleQuery,
-  { items, gapMessages }: { items: ChecklistItem[]; gapMessages: string[] },
+  { items, gapMessages, savedAt }: ChecklistContent,
   checkedItemIds: string[],
 ): string {
   const groupLines = CHECKLIST_GROUPS.flatMap((group) => {
@@ -20,6 +29,7 @@ export function buildChecklistText(
   });
   return joinLines([
     t('checklist.shareTitle', { vehicle: formatVehicleTitle(query) }),
+    formatSavedOn(savedAt),
     hasDoNotDriveItem(items) && t('checklist.doNotDriveWarning'),
     gapMessages.length > 0 && [`${t('checklist.incomplete')}.`, ...gapMessages].join(' '),
     ...groupLines,

@@ -37,12 +37,12 @@ export function describeComplaints(response: Schemas['ComplaintsResponse']): Cel
 }
 
 export function describeTopComponent(response: Schemas['ComplaintsResponse']): CellContent {
-  const top = findTopComponent(response.componentCounts);
-  if (!top) return buildMissingContent(t('compare.noComponent'));
-  const percent = Math.round((100 * top.count) / response.totalCount);
+  const top = findTopComponent(response);
+  const caveat = response.mayBeIncomplete && t('report.mayBeIncomplete');
+  if (!top) return buildMissingContent(caveat || t('compare.noComponent'));
   return {
     value: t(`components.${top.component}`),
-    detail: t('compare.componentShare', { percent }),
+    detail: joinParts([t('compare.componentShare', { percent: top.percent }), caveat]),
   };
 }
 
@@ -50,10 +50,10 @@ export function describeRating(
   response: Schemas['RatingsResponse'],
   hasMixedScales: boolean,
 ): CellContent {
-  const { value, isMissing, starCount } = summarizeRatings(response);
+  const { value, isMissing, starCount, note } = summarizeRatings(response);
   if (isMissing) return buildMissingContent(value);
   const scaleNote = t(hasMixedScales ? 'compare.notComparable' : 'compare.pre2011');
-  return { value, starCount, detail: response.usesPre2011Scale ? scaleNote : undefined };
+  return { value, starCount, detail: response.usesPre2011Scale ? scaleNote : note };
 }
 
 export function describeEconomy(
@@ -64,13 +64,13 @@ export function describeEconomy(
   const detail = joinParts([
     isGasolineEquivalent(configuration) && getEconomyUnit(units, true),
     configuration.plugIn && t('compare.onGasoline'),
-    combinedRange && t('compare.severalVersions'),
+    combinedRange && t('report.fuel.variesByVersion'),
   ]);
   return { value: formatEconomy(configuration.combined, units), detail };
 }
 
 export function describeFuelCost(
-  { configuration, prices }: Schemas['FuelResponse'],
+  { configuration, prices, combinedRange }: Schemas['FuelResponse'],
   settings: FuelSettings,
 ): CellContent {
   const cost =
@@ -80,6 +80,7 @@ export function describeFuelCost(
   const detail = joinParts([
     configuration.fuelType === 'electricity' && t('compare.electricity'),
     configuration.plugIn && t('compare.bothFuels'),
+    combinedRange && t('report.fuel.variesByVersion'),
   ]);
   return { value: formatDollars(cost), detail };
 }

@@ -1,7 +1,8 @@
 import { t } from '../../i18n';
-import { formatDate, joinParts } from '../../utils/format';
+import { joinLines, joinParts } from '../../utils/format';
 import type { GarageEntry } from '../garage/garageEntry';
-import { buildReportLink, joinLines } from '../share/shareLinks';
+import { formatSavedOn } from '../share/savedOnText';
+import { buildReportLink } from '../share/shareLinks';
 import { formatVehicleTitleWithTrim } from '../vehicle/vehicleText';
 import type { CellContent } from './cells';
 import type { ComparisonRow } from './comparison';
@@ -51,9 +52,6 @@ export function buildComparisonText(
   return [
     t('compare.share.heading', { count: entries.length }),
     ...entries.map((entry) => formatCar(entry, rows)),
-    joinLines([
-      savedAt && t('common.savedOn', { date: formatDate(savedAt) }),
-      t('report.share.footer'),
-    ]),
+    joinLines([formatSavedOn(savedAt), t('report.share.footer')]),
   ].join('\n\n');
 }

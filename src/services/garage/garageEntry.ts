@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   buildVehicleQuery,
   getVehicleId,
+  hasDecodeHints,
   type VehicleQuery,
   vehicleQuerySchema,
 } from '../vehicle/vehicleQuery';
@@ -44,4 +45,11 @@ export function buildGarageEntry(query: VehicleQuery, { price, mileage }: Offer)
     lastCheckedAt: null,
     hasNewRecall: false,
   };
+}
+
+/** Replaces a dealer's description with `decodedQuery`. Its recall count was of another search. */
+export function applyVinDecode(entry: GarageEntry, decodedQuery: VehicleQuery): GarageEntry {
+  if (hasDecodeHints(entry.query) || !hasDecodeHints(decodedQuery)) return entry;
+  const query = buildVehicleQuery({ ...entry.query, ...decodedQuery });
+  return { ...entry, query, lastRecallCount: null, lastCheckedAt: null };
 }

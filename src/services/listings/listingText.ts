@@ -2,8 +2,9 @@ import dayjs from 'dayjs';
 import type { Listing } from '../../api/listings';
 import type { Schemas } from '../../api/types';
 import { t } from '../../i18n';
-import { formatDollars, joinParts } from '../../utils/format';
-import { buildListingLink, joinLines } from '../share/shareLinks';
+import { formatDollars, joinLines, joinParts } from '../../utils/format';
+import { formatSavedOn } from '../share/savedOnText';
+import { buildListingLink } from '../share/shareLinks';
 import { formatDistance, type Units } from '../units/units';
 import { formatVehicleTitle } from '../vehicle/vehicleText';
 import { formatRadius } from './radius';
@@ -37,7 +38,11 @@ export function describePriceDifference({ difference }: Schemas['PriceContext'])
 }
 
 /** Leaves out the distance, which would tell the recipient where the shopper is. */
-export function buildListingShareText(listing: Listing, units: Units): string {
+export function buildListingShareText(
+  listing: Listing,
+  units: Units,
+  savedAt: string | null = null,
+): string {
   return joinLines([
     [formatVehicleTitle(listing), listing.trim].filter(Boolean).join(' '),
     joinParts([
@@ -45,7 +50,8 @@ export function buildListingShareText(listing: Listing, units: Units): string {
       listing.mileage !== null && formatDistance(listing.mileage, units),
     ]),
     joinParts([listing.dealerName, `${listing.city}, ${listing.state}`]),
-    t('listings.detail.shareVin', { vin: listing.vin }),
+    t('report.share.vin', { vin: listing.vin }),
+    formatSavedOn(savedAt),
     buildListingLink(listing.id) ?? listing.dealerUrl,
   ]);
 }

@@ -9,14 +9,14 @@ export interface CountDescription {
 }
 
 function describeUnmatched(section: 'recalls' | 'complaints'): CountDescription {
-  const title = t(`listings.counts.${section}.unmatched`);
-  return { title, detail: t('listings.counts.unmatched'), tone: 'unknown' };
+  const title = t(`listings.counts.${section}.unknown`);
+  return { title, detail: t('report.unmatched.title'), tone: 'unknown' };
 }
 
 export function describeRecalls(response: Schemas['RecallsResponse']): CountDescription {
   if (!response.isModelMatched) return describeUnmatched('recalls');
   const count = response.recalls.length;
-  const title = count > 0 ? t('common.recallCount', { count }) : t('listings.counts.recalls.none');
+  const title = count > 0 ? t('common.recallCount', { count }) : t('report.recalls.emptyTitle');
   const [notice] = listUrgentNotices(response.recalls);
   return notice
     ? { title, detail: `${notice.title}. ${notice.message}`, tone: 'urgent' }
@@ -26,6 +26,10 @@ export function describeRecalls(response: Schemas['RecallsResponse']): CountDesc
 export function describeComplaints(response: Schemas['ComplaintsResponse']): CountDescription {
   if (!response.isModelMatched) return describeUnmatched('complaints');
   const count = response.totalCount;
+  if (count === 0 && response.mayBeIncomplete) {
+    const title = t('listings.counts.complaints.unknown');
+    return { title, detail: t('listings.counts.partialScope'), tone: 'unknown' };
+  }
   return {
     title: count > 0 ? t('common.complaintCount', { count }) : t('listings.counts.complaints.none'),
     detail: t(response.mayBeIncomplete ? 'listings.counts.partialScope' : 'listings.counts.scope'),

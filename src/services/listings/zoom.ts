@@ -1,10 +1,7 @@
+import type { Size } from '../../utils/size';
+
 const MAX_SCALE = 4;
 export const DOUBLE_TAP_SCALE = 2.5;
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /** Relative to the centre of the viewport. */
 interface Point {

@@ -5,7 +5,7 @@ const MAX_WHOLE_LENGTH = 200;
 const MATCH_CONTEXT_LENGTH = 50;
 
 /** Collapses whitespace, as the API does. It refuses tabs and line breaks, which a paste can add. */
-export function normalizeSearch(text: string): string {
+export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 

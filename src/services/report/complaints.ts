@@ -1,6 +1,9 @@
 import type { Component, Schemas } from '../../api/types';
 import { t } from '../../i18n';
+import { deduplicateById } from '../../utils/collections';
 import { formatDate, joinParts } from '../../utils/format';
+
+type ComponentCount = Schemas['ComponentCount'];
 
 const SEVERITIES = ['crash', 'fire', 'injury', 'death'] as const;
 export type Severity = (typeof SEVERITIES)[number];
@@ -14,17 +17,25 @@ export function formatComponentInSentence(component: Component): string {
   return t(`components.${component}`).toLowerCase();
 }
 
-/** The most reported component. "Other" names no part, so it is never the top one. */
-export function findTopComponent(
-  componentCounts: Schemas['ComponentCount'][],
-): Schemas['ComponentCount'] | undefined {
-  return componentCounts.find(({ component }) => component !== 'other');
+/** Moves "Other", which names no part, to the end of `componentCounts`. */
+export function rankComponents(componentCounts: ComponentCount[]): ComponentCount[] {
+  const isOther = ({ component }: ComponentCount) => component === 'other';
+  return [...componentCounts.filter((item) => !isOther(item)), ...componentCounts.filter(isOther)];
+}
+
+/** The most reported part with its share of all complaints, or null if no part is named. */
+export function findTopComponent({
+  componentCounts,
+  totalCount,
+}: Schemas['ComplaintsResponse']): { component: Component; percent: number } | null {
+  const [top] = rankComponents(componentCounts);
+  if (!top || top.component === 'other') return null;
+  return { component: top.component, percent: Math.round((100 * top.count) / totalCount) };
 }
 
 /** Joins `pages` in order. A complaint that moved to the next page between requests stays once. */
 export function joinComplaintPages(pages: Schemas['ComplaintsResponse'][]): Schemas['Complaint'][] {
-  const complaints = pages.flatMap((page) => page.complaints);
-  return [...new Map(complaints.map((complaint) => [complaint.id, complaint])).values()];
+  return deduplicateById(pages.flatMap((page) => page.complaints));
 }
 
 /** What a complaint reports beyond the fault, with the numbers of people hurt. */

@@ -1,5 +1,7 @@
 import { t } from '../../i18n';
-import { buildReportLink, joinLines } from '../share/shareLinks';
+import { joinLines } from '../../utils/format';
+import { formatSavedOn } from '../share/savedOnText';
+import { buildReportLink } from '../share/shareLinks';
 import type { VehicleQuery } from '../vehicle/vehicleQuery';
 import { formatVehicleTitleWithTrim } from '../vehicle/vehicleText';
 import type { UrgentNotice } from './recalls';
@@ -11,6 +13,7 @@ export function buildReportText(
   query: VehicleQuery,
   sections: Record<DataSection, { summary: Summary | undefined }>,
   urgentNotices: UrgentNotice[],
+  savedAt: string | null,
 ): string {
   const formatSectionLine = (section: DataSection) => {
     const { summary } = sections[section];
@@ -26,6 +29,7 @@ export function buildReportText(
     ...urgentNotices.map(({ title, message }) => t('report.share.urgent', { title, message })),
     ...DATA_SECTIONS.map(formatSectionLine),
     '',
+    formatSavedOn(savedAt),
     t('report.share.footer'),
     buildReportLink(query),
   ]);

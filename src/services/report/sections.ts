@@ -1,7 +1,8 @@
 import type { ApiError } from '../../api/ApiError';
 import { t } from '../../i18n';
 
-const MAX_SHOWN_NAME_COUNT = 4;
+/** In characters: with the rest of its sentence, about one line. */
+const MAX_SHOWN_NAMES_LENGTH = 34;
 
 /** The sections that load data, in tab order. Overview summarizes them. */
 export const DATA_SECTIONS = ['recalls', 'complaints', 'ratings', 'fuel', 'years'] as const;
@@ -28,8 +29,12 @@ export function formatFailureCause({ kind }: ApiError, agency: string): string {
 /** "Searched as: Silverado, Silverado 1500", or null if no name was searched. */
 export function formatSearchedNames(searchedNames: string[]): string | null {
   if (searchedNames.length === 0) return null;
-  const names = searchedNames.slice(0, MAX_SHOWN_NAME_COUNT).join(', ');
-  const count = searchedNames.length - MAX_SHOWN_NAME_COUNT;
+  const shownNames = searchedNames.filter(
+    (_, index) =>
+      index === 0 || searchedNames.slice(0, index + 1).join(', ').length <= MAX_SHOWN_NAMES_LENGTH,
+  );
+  const names = shownNames.join(', ');
+  const count = searchedNames.length - shownNames.length;
   return count > 0
     ? t('report.source.searchedWithMore', { names, count })
     : t('report.source.searched', { names });

@@ -28,7 +28,7 @@ function buildMissingSummary(value: string, detail: string): Summary {
 }
 
 function buildUnmatchedSummary(): Summary {
-  return buildMissingSummary(t('report.unmatched.value'), t('report.unmatched.detail'));
+  return buildMissingSummary(t('report.unmatched.value'), t('report.unmatched.title'));
 }
 
 export function summarizeRecalls({ isModelMatched, recalls }: Schemas['RecallsResponse']): Summary {
@@ -47,10 +47,10 @@ export function summarizeComplaints(response: Schemas['ComplaintsResponse']): Su
   const value = formatNumber(response.totalCount);
   if (response.mayBeIncomplete) return { value, detail: t('report.mayBeIncomplete') };
   if (response.totalCount === 0) return { value, detail: t('report.complaints.noneListed') };
-  const top = findTopComponent(response.componentCounts);
+  const top = findTopComponent(response);
   if (!top) return { value, detail: t('report.complaints.listed') };
   const detail = t('report.complaints.topShare', {
-    percent: Math.round((100 * top.count) / response.totalCount),
+    percent: top.percent,
     component: formatComponentInSentence(top.component),
   });
   return { value, detail };

@@ -1,10 +1,10 @@
 import { CameraView } from 'expo-camera';
 import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Size } from '../../utils/size';
 import type { VinCameraProps } from './VinReader';
 import { VIN_BARCODE_TYPES } from './barcodeTypes';
 import { startCaptureLoop } from './captureLoop';
-import type { Size } from './cropGeometry';
 import { createFrameReader } from './frameReader';
 
 const BARCODE_SETTINGS = { barcodeTypes: VIN_BARCODE_TYPES };

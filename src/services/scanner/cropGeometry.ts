@@ -1,9 +1,5 @@
 import type { LayoutRectangle } from 'react-native';
-
-export interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '../../utils/size';
 
 export interface CropGeometry {
   /** The clockwise rotation, in degrees, to apply before the crop. */

@@ -3,8 +3,9 @@ import type { CameraView, PictureRef } from 'expo-camera';
 import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import type { LayoutRectangle } from 'react-native';
+import type { Size } from '../../utils/size';
 import { readVinsFromText } from '../vin/recognizedText';
-import { calculateCropGeometry, type CropGeometry, type Size } from './cropGeometry';
+import { calculateCropGeometry, type CropGeometry } from './cropGeometry';
 
 /** Writes the cropped picture to the cache directory, and returns the file's URI. */
 async function saveCrop(picture: PictureRef, { rotation, crop }: CropGeometry): Promise<string> {

@@ -16,8 +16,3 @@ export function buildReportLink(query: VehicleQuery): string | null {
 export function buildListingLink(listingId: string): string | null {
   return buildWebLink(`/listing/${encodeURIComponent(listingId)}`);
 }
-
-/** Joins the lines that are present into one message. */
-export function joinLines(lines: (string | null | undefined | false)[]): string {
-  return lines.filter((line) => typeof line === 'string').join('\n');
-}

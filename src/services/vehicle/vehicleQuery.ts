@@ -4,12 +4,14 @@ import { formatVehicleTitle } from './vehicleText';
 
 export const vinSchema = z.string().regex(/^[A-HJ-NPR-Z0-9]{17}$/);
 
+export const MIN_MODEL_YEAR = 1981;
+
 const nameSchema = z.string().trim().min(1).max(80);
 const freeTextSchema = z.string().max(200).nullish();
 
 // Numbers are coerced, because links carry them as text.
 const vehicleSchema = z.object({
-  year: z.coerce.number().int().min(1981).max(2100),
+  year: z.coerce.number().int().min(MIN_MODEL_YEAR).max(2100),
   make: nameSchema,
   model: nameSchema,
   series: freeTextSchema,
@@ -60,6 +62,13 @@ export function getVehicle(query: VehicleQuery): Vehicle {
 /** Drops nulls and foreign fields, such as a decode's `fetchedAt` or a route's `section`. */
 export function buildVehicleQuery(source: VehicleQuery): VehicleQuery {
   return pickKnownFields(source, Object.keys(vehicleQuerySchema.shape));
+}
+
+/** Whether `query` has a field that a dealer's description of a car never gives. */
+export function hasDecodeHints(query: VehicleQuery): boolean {
+  return Object.keys(getVehicle(query)).some(
+    (name) => !['year', 'make', 'model', 'trim'].includes(name),
+  );
 }
 
 /** These hold for a whole model. "sedan" holds for one car, and would hide a convertible's recall. */

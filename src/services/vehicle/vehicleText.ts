@@ -18,3 +18,12 @@ export function formatVehicleTitleWithTrim(vehicle: Vehicle): string {
   const title = formatVehicleTitle(vehicle);
   return vehicle.trim && !/[/,]/.test(vehicle.trim) ? `${title} ${vehicle.trim}` : title;
 }
+
+/** Drops the trim and then the make to fit `maxLength` characters, so that the model is not cut. */
+export function formatShortVehicleTitle(vehicle: Vehicle, maxLength: number): string {
+  const titles = [formatVehicleTitleWithTrim(vehicle), formatVehicleTitle(vehicle)];
+  return (
+    titles.find((title) => title.length <= maxLength) ??
+    `${vehicle.year} ${formatModelName(vehicle)}`
+  );
+}

@@ -45,9 +45,14 @@ export function formatYearRank(years: YearStat[], year: number): string | null {
 
   const higherCount = rankableYears.filter((stat) => stat.complaintCount > ownCount).length;
   const lowerCount = rankableYears.filter((stat) => stat.complaintCount < ownCount).length;
+  if (higherCount + lowerCount === 0) {
+    return t(ownCount === 0 ? 'report.years.noComplaints' : 'report.years.rank.allEqual', {
+      count,
+    });
+  }
   const isTied = higherCount + lowerCount < count - 1;
   // The rank is counted from the nearer end: "2nd fewest" rather than "9th most".
-  const end = higherCount <= lowerCount && lowerCount > 0 ? 'most' : 'fewest';
+  const end = higherCount <= lowerCount ? 'most' : 'fewest';
   const rank = Math.min(higherCount, lowerCount) + 1;
   if (rank === 1) return t(`report.years.rank.${end}.${isTied ? 'tiedFirst' : 'first'}`, { count });
   const ordinal = formatOrdinal(rank);

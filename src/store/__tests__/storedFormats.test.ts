@@ -49,6 +49,17 @@ describe('a value with one invalid part', () => {
     expect(useGarage.getState().entries).toEqual(entries);
   });
 
+  it("keeps the other cars' ticks", async () => {
+    const checkedItemIdsByVehicleId = { rogue: ['everyCar:vin'], accord: 7 };
+    await storeState('lotlantern.checklists', { checkedItemIdsByVehicleId });
+
+    await loadStores();
+
+    expect(checklistStore.useStore.getState().checkedItemIdsByVehicleId.rogue).toEqual([
+      'everyCar:vin',
+    ]);
+  });
+
   it('keeps the other recent lookups', async () => {
     const { lookups } = storageFormat1['lotlantern.recentLookups'].state;
     await storeState('lotlantern.recentLookups', { lookups: [7, ...lookups] });

@@ -1,5 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import {
+  buildComplaintsResponse,
   buildFuelEconomy,
   buildFuelResponse,
   buildRecall,
@@ -165,4 +166,12 @@ it('says in the shared text that the list is incomplete', async () => {
   expect(services.sharing.shareText).toHaveBeenCalledWith(
     expect.stringContaining("This list is incomplete. Recalls didn't load."),
   );
+});
+
+it('says that the list is incomplete when the complaints may be', async () => {
+  services.api.respondWith('/complaints', buildComplaintsResponse({ mayBeIncomplete: true }));
+
+  await renderApp(services, 'Checklist', QUERY);
+
+  expect(await screen.findByText("Some of this year's complaints may be missing.")).toBeVisible();
 });

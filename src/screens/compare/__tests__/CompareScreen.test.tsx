@@ -10,7 +10,8 @@ import {
   ROGUE,
   storeGarage,
 } from '../../../../test/factories/garage';
-import { pressButton, renderGarage, renderWithReport } from '../../../../test/renderGarage';
+import { pressButton } from '../../../../test/pressButton';
+import { renderGarage, renderWithReport } from '../../../../test/renderGarage';
 
 const ROGUE_ENTRY = buildEntry(ROGUE, { price: 13_450, note: 'Offer 12,000' });
 const ACCORD_ENTRY = buildEntry(ACCORD);

@@ -7,7 +7,8 @@ import {
   readStoredEntries,
   ROGUE,
 } from '../../../../test/factories/garage';
-import { pressButton, renderGarage } from '../../../../test/renderGarage';
+import { pressButton } from '../../../../test/pressButton';
+import { renderGarage } from '../../../../test/renderGarage';
 import * as entryStatus from '../EntryStatus';
 
 async function openDetails(entries = [buildEntry(ROGUE)]) {

@@ -10,7 +10,8 @@ import {
   ROGUE,
   storeGarage,
 } from '../../../../test/factories/garage';
-import { pressButton, renderGarage, renderWithReport } from '../../../../test/renderGarage';
+import { pressButton } from '../../../../test/pressButton';
+import { renderGarage, renderWithReport } from '../../../../test/renderGarage';
 
 describe('saving', () => {
   it('acceptance check 8: lists a car saved from a report, and refuses it a second time', async () => {

@@ -10,7 +10,8 @@ import {
   readStoredEntries,
   ROGUE,
 } from '../../../../test/factories/garage';
-import { pressButton, renderGarage } from '../../../../test/renderGarage';
+import { pressButton } from '../../../../test/pressButton';
+import { renderGarage } from '../../../../test/renderGarage';
 
 const DUE_ENTRY = buildEntry(ROGUE, { lastCheckedAt: OLD_DATE });
 const UNMATCHED_RECALLS = buildRecallsOfCount(0, { isModelMatched: false });
@@ -126,4 +127,25 @@ it('opens a flagged entry on its recalls, and keeps the flag if they do not load
 
   expect(await screen.findByText("Recalls didn't load")).toBeOnTheScreen();
   expect(await readStoredEntries()).toMatchObject([{ hasNewRecall: true }]);
+});
+
+it('dates a count of zero that could not be checked again', async () => {
+  await renderGarage([buildEntry(ACCORD, { lastRecallCount: 0, lastCheckedAt: OLD_DATE })], {
+    isOnline: false,
+  });
+
+  expect(screen.getByText('No recalls as of Jan 8, 2024')).toBeOnTheScreen();
+});
+
+it("replaces a dealer's description, and its count, once the VIN decodes", async () => {
+  const dealerQuery = { year: 2017, make: 'Nissan', model: 'Rogue Sport', vin: ROGUE.vin };
+  const details = { note: 'Ask about tires', price: 13_450 };
+
+  await renderGarage([buildEntry(dealerQuery, { ...details, lastRecallCount: 0 })]);
+
+  await screen.findByText('1 recall');
+  await waitForCachedRecords(6);
+  expect(await readStoredEntries()).toMatchObject([
+    { ...details, query: ROGUE, hasNewRecall: false },
+  ]);
 });

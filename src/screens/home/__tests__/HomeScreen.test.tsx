@@ -1,15 +1,14 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { registerReport, VEHICLE, VIN } from '../../../../test/factories/report';
 import { createFakeNetwork } from '../../../../test/fakes/fakeNetwork';
 import { createFakeServices } from '../../../../test/fakes/fakeServices';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import {
   addPendingLookup,
   addRecentLookup,
   recentLookupsStore,
 } from '../../../store/recentLookupsStore';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 beforeEach(async () => {
   jest.useFakeTimers();

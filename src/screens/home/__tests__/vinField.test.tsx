@@ -1,6 +1,7 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { registerReport, VIN } from '../../../../test/factories/report';
 import { createFakeServices } from '../../../../test/fakes/fakeServices';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import * as heroModule from '../LookupHero';
 import * as recentLookupsModule from '../RecentLookups';
@@ -10,7 +11,6 @@ import * as drawingModule from '../VinLocationsDrawing';
 const OTHER_VIN = '2HKRW1H56JH512846';
 
 const getField = () => screen.getByLabelText('Enter a VIN');
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 async function renderHome(clipboardText = '') {
   const services = createFakeServices();

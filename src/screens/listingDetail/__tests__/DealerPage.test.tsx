@@ -2,8 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Modal } from 'react-native';
 import { buildListingResponse } from '../../../../test/factories/listings';
 import { webViewCommands } from '../../../../test/mocks/webView';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
-import { createListingServices, pressButton } from '../../listings/__tests__/helpers';
+import { createListingServices } from '../../listings/__tests__/helpers';
 
 const DEALER_URL = 'https://www.bartoncreek.example/cars/rogue-sv';
 const FINANCING_URL = 'https://loans.example/apply';

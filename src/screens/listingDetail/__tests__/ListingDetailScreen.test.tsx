@@ -2,9 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { buildListingResponse } from '../../../../test/factories/listings';
 import { VIN } from '../../../../test/factories/report';
 import { registerListings, storeSearchSettings } from '../../../../test/fakes/fakeListings';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import { useGarage } from '../../../store/garageStore';
-import { createListingServices, pressButton } from '../../listings/__tests__/helpers';
+import { createListingServices } from '../../listings/__tests__/helpers';
 
 const LISTING_PATH = '/listings/rogue-sv';
 const DELISTED_TITLE = 'This car is no longer listed';

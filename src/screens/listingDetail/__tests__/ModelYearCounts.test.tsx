@@ -6,8 +6,9 @@ import {
   buildRecallsResponse,
   VIN,
 } from '../../../../test/factories/report';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
-import { createListingServices, pressButton } from '../../listings/__tests__/helpers';
+import { createListingServices } from '../../listings/__tests__/helpers';
 
 const ZERO_COUNT_PATTERN = /^(0 |No open recalls|No complaints)/;
 
@@ -103,4 +104,13 @@ it('marks a complaint count that may be incomplete', async () => {
   await renderDetail();
 
   expect(await screen.findByText(/may be incomplete/)).toBeVisible();
+});
+
+it('does not show an incomplete list of no complaints as none', async () => {
+  api.respondWith('/complaints', buildComplaintsResponse({ totalCount: 0, mayBeIncomplete: true }));
+
+  await renderDetail();
+
+  expect(await screen.findByText('Complaints unknown')).toBeVisible();
+  expect(screen.queryByText(ZERO_COUNT_PATTERN)).toBeNull();
 });

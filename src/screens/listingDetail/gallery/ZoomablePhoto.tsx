@@ -8,7 +8,7 @@ import { AppText } from '../../../components/AppText';
 import { useServices } from '../../../hooks/useServices';
 import { t } from '../../../i18n';
 import { fitPhoto } from '../../../services/listings/zoom';
-import { useColors } from '../../../theme';
+import { useThemeColors } from '../../../theme';
 import { PHOTO_ASPECT_RATIO } from '../../listings/ListingPhoto';
 import { useZoomGesture, type ZoomOptions } from './useZoomGesture';
 
@@ -19,7 +19,7 @@ interface ZoomablePhotoProps extends Omit<ZoomOptions, 'photo'> {
 
 export function ZoomablePhoto({ path, label, ...options }: ZoomablePhotoProps): ReactElement {
   const { apiClient } = useServices();
-  const colors = useColors();
+  const colors = useThemeColors();
   const [aspectRatio, setAspectRatio] = useState<number>();
   const [hasFailed, setHasFailed] = useState(false);
   const photo = fitPhoto(aspectRatio ?? PHOTO_ASPECT_RATIO, options.viewport);

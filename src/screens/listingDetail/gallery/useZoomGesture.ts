@@ -13,9 +13,9 @@ import {
   clampOffset,
   DOUBLE_TAP_SCALE,
   scaleAround,
-  type Size,
   UNZOOMED,
 } from '../../../services/listings/zoom';
+import type { Size } from '../../../utils/size';
 
 /** A finger that moves further than this many points between two taps is swiping. */
 const MAX_TAP_DISTANCE = 30;

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { storeSearchSettings } from '../../../../test/fakes/fakeListings';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import { useSettings } from '../../../store/settingsStore';
-import { chooseOption, createListingServices, getLastSearch, pressButton, ROGUE } from './helpers';
+import { chooseOption, createListingServices, getLastSearch, ROGUE } from './helpers';
 
 let services;
 

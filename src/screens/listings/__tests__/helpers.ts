@@ -12,10 +12,6 @@ export function createListingServices(overrides = {}) {
   return services;
 }
 
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 export async function chooseOption(name) {
   fireEvent.press(await screen.findByRole('radio', { name }));
 }

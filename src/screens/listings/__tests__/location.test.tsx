@@ -2,8 +2,9 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { storeSearchSettings } from '../../../../test/fakes/fakeListings';
 import { createFakeLocationProvider } from '../../../../test/fakes/fakeLocationProvider';
 import { createFakeNetwork } from '../../../../test/fakes/fakeNetwork';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
-import { createListingServices, getLastSearch, pressButton, ROGUE } from './helpers';
+import { createListingServices, getLastSearch, ROGUE } from './helpers';
 
 const DENIED_MESSAGE = 'Location is off for LotLantern. Enter a ZIP code instead.';
 const DEVICE_LOCATION = { lat: 30.25, lng: -97.77, postal: null, placeName: null };

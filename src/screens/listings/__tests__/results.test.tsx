@@ -6,8 +6,9 @@ import {
   buildNumberedListings,
 } from '../../../../test/factories/listings';
 import { registerListings, storeSearchSettings } from '../../../../test/fakes/fakeListings';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
-import { createListingServices, getLastSearch, pressButton, ROGUE } from './helpers';
+import { createListingServices, getLastSearch, ROGUE } from './helpers';
 
 let services;
 

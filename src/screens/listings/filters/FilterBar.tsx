@@ -3,13 +3,13 @@ import { ChipRow } from '../../../components/Chip';
 import { OptionList } from '../../../components/OptionList';
 import { t } from '../../../i18n';
 import {
-  formatYearRange,
   type ListingFilters,
   type SearchCriteria,
   SORT_ORDERS,
   type SortOrder,
 } from '../../../services/listings/filters';
 import { formatRadius } from '../../../services/listings/radius';
+import { formatYearRange } from '../../../services/listings/yearRange';
 import { useSettings } from '../../../store/settingsStore';
 import { RadiusSheet } from '../RadiusSheet';
 import { FilterChip } from './FilterChip';

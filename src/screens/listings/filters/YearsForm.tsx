@@ -6,7 +6,7 @@ import {
   parseYearRange,
   type YearErrors,
   type YearRange,
-} from '../../../services/listings/filters';
+} from '../../../services/listings/yearRange';
 import { spacing } from '../../../theme';
 import { FilterActions } from './FilterActions';
 

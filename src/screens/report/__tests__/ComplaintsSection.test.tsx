@@ -9,7 +9,7 @@ import {
   getComplaintList,
   loadNextComplaintPage,
   openReport,
-  pressButton,
+  fireButtonPress,
   waitUntilLoaded,
 } from '../../../../test/reportScreen';
 
@@ -51,7 +51,7 @@ it('shows the rest of a long complaint on a press', async () => {
   await openComplaints(buildComplaintsResponse({ complaints: [buildComplaint({ summary })] }));
   expect(screen.queryByText(/It was towed/)).toBeNull();
 
-  pressButton(/More/);
+  fireButtonPress(/More/);
 
   expect(screen.getByText(/It was towed/)).toBeVisible();
 });
@@ -64,7 +64,7 @@ it('lists the components after the fourth on request', async () => {
   await openComplaints(buildComplaintsResponse({ componentCounts }));
   expect(screen.queryByText('Seats')).toBeNull();
 
-  pressButton('All 5');
+  fireButtonPress('All 5');
 
   expect(screen.getByText('Seats')).toBeVisible();
 });
@@ -106,7 +106,7 @@ it('restores the list when filters that match nothing are cleared', async () => 
   fireEvent.changeText(screen.getByLabelText('Search complaints'), 'submarine');
   await screen.findByText('No complaints match');
 
-  pressButton('Clear filters');
+  fireButtonPress('Clear filters');
 
   expect(await screen.findByText('The engine stalled at a red light.')).toBeVisible();
 });
@@ -159,7 +159,7 @@ describe('paging', () => {
     expect(screen.getByText('Complaint number 1')).toBeVisible();
 
     registerComplaintPages(services.api, 30);
-    pressButton('Retry');
+    fireButtonPress('Retry');
 
     await waitFor(() => expect(getComplaintList().props.data).toHaveLength(30));
   });
@@ -183,4 +183,15 @@ describe('paging', () => {
     expect(getComplaintList().props.data).toHaveLength(1000);
     expect(screen.getAllByText(/^Complaint number/).length).toBeLessThan(15);
   });
+});
+
+it('shows an unmatched answer to a filter as a failure, not as no match', async () => {
+  await openComplaints(
+    respondToFilter('severity', { isModelMatched: false, filteredCount: 0, complaints: [] }),
+  );
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Fire' }));
+
+  expect(await screen.findByText("These complaints didn't load")).toBeVisible();
+  expect(screen.queryByText('No complaints match')).toBeNull();
 });

@@ -10,7 +10,7 @@ import {
   getTile,
   openReport,
   openSection,
-  pressButton,
+  fireButtonPress,
   waitUntilLoaded,
 } from '../../../../test/reportScreen';
 import { updateSettings } from '../../../store/settingsStore';
@@ -36,7 +36,7 @@ async function openFuel(fields = {}) {
 const typeInto = (label, text) => fireEvent.changeText(screen.getByLabelText(label), text);
 
 async function chooseConfiguration(label) {
-  pressButton(/engine and drive/i);
+  fireButtonPress(/engine and drive/i);
   fireEvent.press(screen.getByRole('radio', { name: label }));
   await waitUntilLoaded();
 }
@@ -44,7 +44,7 @@ async function chooseConfiguration(label) {
 it('acceptance check 6: 30 MPG at $3.50 costs $1,400 for 12,000 miles, $1,750 for 15,000', async () => {
   await openFuel();
   expect(screen.getByLabelText('Miles a year')).toHaveDisplayValue('12,000');
-  expect(screen.getByLabelText('Price a gallon')).toHaveDisplayValue('$3.50');
+  expect(screen.getByLabelText('Price per gallon')).toHaveDisplayValue('$3.50');
   expect(screen.getByText('$1,400')).toBeVisible();
 
   typeInto('Miles a year', '15,000');
@@ -54,14 +54,14 @@ it('acceptance check 6: 30 MPG at $3.50 costs $1,400 for 12,000 miles, $1,750 fo
 
 it('keeps a typed price and a chosen configuration across tabs, and Overview agrees', async () => {
   await openFuel();
-  typeInto('Price a gallon', '7');
+  typeInto('Price per gallon', '7');
   await chooseConfiguration('FWD · 2.5L 4-cyl · CVT');
 
   await openSection('Overview');
 
   expect(getTile('Fuel')).toHaveTextContent(/\$2,400.*35 MPG combined/);
   await openSection('Fuel');
-  expect(screen.getByLabelText('Price a gallon')).toHaveDisplayValue('7');
+  expect(screen.getByLabelText('Price per gallon')).toHaveDisplayValue('7');
   expect(screen.getByText('$2,400')).toBeVisible();
 });
 
@@ -109,7 +109,7 @@ it("shows an electric car's MPGe, range, EPA cost and own cost", async () => {
   expect(screen.getByText('$550')).toBeVisible();
   expect(screen.getByText('At your 12,000 mi a year')).toBeVisible();
   expect(screen.getByText('$450')).toBeVisible();
-  expect(screen.queryByLabelText('Price a gallon')).toBeNull();
+  expect(screen.queryByLabelText('Price per gallon')).toBeNull();
 });
 
 it('blends both fuels of a plug-in hybrid', async () => {
@@ -117,7 +117,7 @@ it('blends both fuels of a plug-in hybrid', async () => {
 
   expect(screen.getByText('$992')).toBeVisible();
   expect(screen.getByText(/assumes 60% of driving on electricity/)).toBeVisible();
-  expect(screen.getByLabelText('Price a kWh')).toHaveDisplayValue('$0.15');
+  expect(screen.getByLabelText('Price per kWh')).toHaveDisplayValue('$0.15');
 });
 
 it('shows a heavy-duty pickup as not available', async () => {
@@ -143,7 +143,7 @@ it('shows and takes metric units', async () => {
   expect(screen.getByText('7.8')).toBeVisible();
 
   typeInto('Kilometers a year', '10,000');
-  typeInto('Price a liter', '2');
+  typeInto('Price per liter', '2');
 
   expect(screen.getByText('$1,568')).toBeVisible();
 });

@@ -12,21 +12,21 @@ import {
   createReportServices,
   getTile,
   openReport,
-  pressButton,
+  fireButtonPress,
 } from '../../../../test/reportScreen';
 import * as tileModule from '../overview/Tile';
 
 afterEach(() => jest.restoreAllMocks());
 
 async function shareReport(services) {
-  await act(async () => pressButton('Share'));
+  await act(async () => fireButtonPress('Share'));
   return services.sharing.shareText.mock.lastCall[0];
 }
 
 it('opens a section from its tile', async () => {
   await openReport(createReportServices());
 
-  pressButton(/^Crash rating/);
+  fireButtonPress(/^Crash rating/);
 
   expect(screen.getByRole('tab', { name: 'Crash' })).toBeSelected();
   expect(screen.getByRole('heading', { name: '2017 Nissan Rogue SV' })).toBeVisible();
@@ -40,7 +40,7 @@ it('opens an urgent recall from its banner', async () => {
   await openReport(createReportServices({ '/recalls': buildRecallsResponse({ recalls }) }));
   expect(screen.getByText('Do not drive until repaired')).toBeVisible();
 
-  pressButton(/^Fire risk: park outside/);
+  fireButtonPress(/^Fire risk: park outside/);
 
   expect(screen.getByText('A module can ignite.')).toBeVisible();
 });
@@ -53,7 +53,7 @@ it('shows the other sections when one fails, and retries it from its tile', asyn
   expect(getTile('Complaints')).toHaveTextContent(/612/);
 
   registerReport(services.api);
-  pressButton('Retry');
+  fireButtonPress('Retry');
 
   expect(await screen.findByText(/^\$1,400/)).toBeVisible();
 });
@@ -83,7 +83,7 @@ it('copies the VIN', async () => {
   const services = createReportServices();
   await openReport(services);
 
-  await act(async () => pressButton(`Copy VIN ${VIN}`));
+  await act(async () => fireButtonPress(`Copy VIN ${VIN}`));
 
   expect(services.clipboard.writeText).toHaveBeenCalledWith(VIN);
 });

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildRecall, buildRecallsResponse, VIN } from '../../../../test/factories/report';
-import { createReportServices, openReport, pressButton } from '../../../../test/reportScreen';
+import { createReportServices, openReport, fireButtonPress } from '../../../../test/reportScreen';
 
 const SEAT_RECALL = buildRecall({
   campaignId: '17V000002',
@@ -57,7 +57,7 @@ it('expands another recall on a press', async () => {
   await openRecalls([buildRecall(), SEAT_RECALL]);
   expect(screen.queryByText(SEAT_RECALL.summary)).toBeNull();
 
-  pressButton(/Seats: recliner/);
+  fireButtonPress(/Seats: recliner/);
 
   expect(screen.getByText(SEAT_RECALL.summary)).toBeVisible();
 });

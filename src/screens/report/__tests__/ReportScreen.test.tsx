@@ -6,7 +6,7 @@ import {
   createReportServices,
   getTile,
   openReport,
-  pressButton,
+  fireButtonPress,
   waitUntilLoaded,
 } from '../../../../test/reportScreen';
 import { useRecentLookups } from '../../../store/recentLookupsStore';
@@ -18,7 +18,7 @@ it('acceptance check 2: a valid VIN shows the make, model, year and all five sec
   await renderApp(createReportServices());
 
   fireEvent.changeText(screen.getByLabelText('Enter a VIN'), VIN);
-  pressButton('Check this car');
+  fireButtonPress('Check this car');
 
   expect(await screen.findByRole('heading', { name: '2017 Nissan Rogue' })).toBeVisible();
   await waitUntilLoaded();
@@ -85,7 +85,7 @@ it('loads the report when Retry follows a failed decode', async () => {
   await screen.findByText("This VIN didn't load");
 
   registerReport(services.api);
-  pressButton('Retry');
+  fireButtonPress('Retry');
 
   expect(await screen.findByText('2017 Nissan Rogue')).toBeVisible();
   await waitUntilLoaded();
@@ -116,7 +116,7 @@ it('leads from an unsupported VIN to the picker, with its year and make', async 
   await renderApp(services, 'Report', { vin: VIN });
   await screen.findByText('Vehicle not supported');
 
-  pressButton('Look up by year/make/model');
+  fireButtonPress('Look up by year/make/model');
 
   expect(await screen.findByRole('button', { name: 'Make, Toyota' })).toBeVisible();
   expect(screen.getByRole('button', { name: 'Year, 2019' })).toBeVisible();
@@ -128,7 +128,7 @@ it('opens the cars for sale of the same model', async () => {
   const locationProvider = createFakeLocationProvider({ permission: 'denied' });
   await openReport({ ...createReportServices(), locationProvider });
 
-  await act(async () => pressButton('See cars for sale'));
+  await act(async () => fireButtonPress('See cars for sale'));
 
   await screen.findByRole('button', { name: 'Turn on location in Settings' });
   expect(screen.getByRole('heading', { name: 'Nissan Rogue' })).toBeVisible();

@@ -9,7 +9,7 @@ import {
 import {
   createReportServices,
   openReport,
-  pressButton,
+  fireButtonPress,
   waitUntilLoaded,
 } from '../../../../test/reportScreen';
 import { useRecentLookups } from '../../../store/recentLookupsStore';
@@ -37,7 +37,7 @@ it('acceptance check 7: the chart has ten bars, and one opens its year without t
 it('opens a year from its row, which speaks every figure', async () => {
   await openYears();
 
-  pressButton('2018, 701 complaints, Top: engine, 4 recalls');
+  fireButtonPress('2018, 701 complaints, Top: engine, 4 recalls');
 
   expect(await screen.findByRole('heading', { name: '2018 Nissan Rogue' })).toBeVisible();
   await waitUntilLoaded();
@@ -79,7 +79,7 @@ it('fills in a failed count on Retry', async () => {
   expect(screen.getByRole('button', { name: /^2016, Complaints didn't load/ })).toBeVisible();
 
   registerReport(services.api);
-  pressButton('Retry');
+  fireButtonPress('Retry');
 
   expect(await screen.findByRole('button', { name: /^2016, 505 complaints/ })).toBeVisible();
 });
@@ -97,7 +97,7 @@ it('compares the first three years, and marks a window that is still open', asyn
 
   fireEvent.press(screen.getByRole('radio', { name: 'First 3 years' }));
 
-  expect(screen.getByText('2018 drew the most early on')).toBeVisible();
+  expect(screen.getByText('2018 drew the most early complaints')).toBeVisible();
   expect(within(getBar(2017)).getByText('240')).toBeVisible();
   expect(screen.getByRole('button', { name: /^2018.*Still counting$/ })).toBeVisible();
 });

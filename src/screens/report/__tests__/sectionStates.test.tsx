@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { registerReport, registerUnmatchedReport, VIN } from '../../../../test/factories/report';
 import { renderApp } from '../../../../test/renderApp';
-import { createReportServices, openReport, pressButton } from '../../../../test/reportScreen';
+import { createReportServices, openReport, fireButtonPress } from '../../../../test/reportScreen';
 
 describe.each([
   { section: 'recalls', agency: 'NHTSA', failure: "Recalls didn't load", loaded: '1 recall' },
@@ -51,7 +51,7 @@ describe.each([
     expect(screen.getByText(/didn't answer in time\. That doesn't mean/)).toBeVisible();
 
     registerReport(services.api);
-    pressButton('Retry');
+    fireButtonPress('Retry');
 
     expect(await screen.findByText(loaded)).toBeVisible();
   });
@@ -98,7 +98,7 @@ it('leads from an unmatched section to the picker, with the vehicle filled in', 
   registerUnmatchedReport(services.api);
   await openReport(services, { section: 'recalls' });
 
-  pressButton('Look up by year/make/model');
+  fireButtonPress('Look up by year/make/model');
 
   expect(await screen.findByRole('button', { name: 'Model, Rogue' })).toBeVisible();
 });

@@ -6,6 +6,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Touchable } from '../../../components/Touchable';
 import { t } from '../../../i18n';
+import { rankComponents } from '../../../services/report/complaints';
 import { createThemedStyles, radii, sizes, spacing } from '../../../theme';
 import { formatNumber } from '../../../utils/format';
 
@@ -65,7 +66,7 @@ export function ComponentBars({
 }: ComponentBarsProps): ReactElement {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
-  const shownCounts = componentCounts.filter(
+  const shownCounts = rankComponents(componentCounts).filter(
     ({ component }, index) =>
       isExpanded || index < COLLAPSED_ROW_COUNT || component === selectedComponent,
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Component } from '../../../api/types';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { normalizeSearch } from '../../../services/report/complaintSearch';
+import { collapseWhitespace } from '../../../services/report/complaintSearch';
 import type { Severity } from '../../../services/report/complaints';
 import { useReport } from '../ReportContext';
 
@@ -25,7 +25,7 @@ export function useComplaintFilters(): ComplaintFilterState {
   const { component } = focus;
   const [severity, setSeverity] = useState<Severity>();
   const [searchText, setSearchText] = useState('');
-  const typedSearch = normalizeSearch(searchText);
+  const typedSearch = collapseWhitespace(searchText);
   const debouncedSearch = useDebouncedValue(typedSearch, SEARCH_DELAY_MS);
   const search = typedSearch && debouncedSearch;
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Card, TouchableCard } from '../../../components/Card';
+import { TouchableCard } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { OptionList } from '../../../components/OptionList';
 import { Sheet } from '../../../components/Sheet';
@@ -26,13 +26,7 @@ export function ConfigurationSelect(): ReactNode {
   }
 
   if (options.length === 0) return null;
-  if (options.length === 1 && label) {
-    return (
-      <Card style={styles.select}>
-        <AppText style={styles.label}>{label}</AppText>
-      </Card>
-    );
-  }
+  if (options.length === 1 && label) return <AppText variant="heading">{label}</AppText>;
   return (
     <>
       <TouchableCard

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { SavedBanner } from '../../../components/SavedBanner';
-import type { ResourceState } from '../../../hooks/useResource';
+import { findOldestSavedAt, type ResourceState } from '../../../hooks/useResource';
 import { t } from '../../../i18n';
 import { DATA_SECTIONS } from '../../../services/report/sections';
+import { findOldestDate } from '../../../utils/collections';
 import { formatDate } from '../../../utils/format';
 import { Footer } from '../section/SectionFooter';
 import type { SectionData } from '../section/SectionPage';
@@ -13,15 +14,11 @@ function useSectionStates(): ResourceState<SectionData>[] {
   return DATA_SECTIONS.map((section) => sections[section].state);
 }
 
-function findOldestDate(isoDates: string[]): string | undefined {
-  return isoDates.sort((a, b) => Date.parse(a) - Date.parse(b))[0];
-}
-
 /** One banner for every section that shows a saved copy, dated by the oldest. */
 export function OverviewSavedBanner(): ReactNode {
   const states = useSectionStates();
   const readyStates = states.filter((state) => state.status === 'ready');
-  const savedAt = findOldestDate(readyStates.flatMap((state) => state.savedAt ?? []));
+  const savedAt = findOldestSavedAt(states);
   if (!savedAt) return null;
   const retryOutdated = () =>
     states

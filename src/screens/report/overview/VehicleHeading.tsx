@@ -17,7 +17,7 @@ const MAX_PICTURE_FONT_SCALE = 1.3;
 
 function VehiclePicture({ bodyStyle }: Pick<VehicleQuery, 'bodyStyle'>) {
   if (useWindowDimensions().fontScale > MAX_PICTURE_FONT_SCALE) return null;
-  // Without a body style the art is a sedan, which would be wrong for a pickup.
+  // The icon needs less of the name's width than the art.
   return bodyStyle ? (
     <VehicleArt bodyStyle={bodyStyle} width="38%" />
   ) : (

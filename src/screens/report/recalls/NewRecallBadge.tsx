@@ -25,7 +25,7 @@ export function NewRecallBadge(): ReactNode {
   if (!useContext(HasNewRecallContext)) return null;
   return (
     <BadgeRow>
-      <Badge label={t('report.recalls.newRecall')} color="danger" icon="bell" />
+      <Badge label={t('common.newRecall')} color="danger" icon="bell" />
     </BadgeRow>
   );
 }

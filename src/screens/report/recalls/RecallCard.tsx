@@ -18,7 +18,7 @@ type Recall = Schemas['Recall'];
 function RecallBadges({ recall }: { recall: Recall }): ReactNode {
   const { isDoNotDrive, isParkOutside, isAftermarket, variantNames } = recall;
   const names = variantNames.join(', ');
-  if (!isDoNotDrive && !isParkOutside && !isAftermarket && !names) return null;
+  if (!isUrgent(recall) && !isAftermarket && !names) return null;
   return (
     <BadgeRow>
       {isDoNotDrive && (

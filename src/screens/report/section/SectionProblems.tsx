@@ -55,7 +55,7 @@ export function UnmatchedCard({ section }: { section: DataSection }): ReactEleme
       message={message}
     >
       <AgencyButton section={section} />
-      <Button variant="text" label={t('report.lookUpByModel')} onPress={openPicker} />
+      <Button variant="text" label={t('home.lookUp')} onPress={openPicker} />
     </StateCard>
   );
 }

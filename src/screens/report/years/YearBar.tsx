@@ -1,7 +1,7 @@
 import { type ReactElement, useId } from 'react';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import type { BarStyle } from '../../../services/years/yearBars';
-import { type ColorName, useColors } from '../../../theme';
+import { type ColorName, useThemeColors } from '../../../theme';
 
 interface YearBarProps {
   height: number;
@@ -12,7 +12,7 @@ interface YearBarProps {
 
 /** One bar, as wide as its parent. */
 export function YearBar({ height, color, barStyle, radius = 2 }: YearBarProps): ReactElement {
-  const colors = useColors();
+  const colors = useThemeColors();
   const patternId = useId();
   const paint = {
     solid: { fill: colors[color] },

@@ -2,6 +2,7 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AppState, TextInput } from 'react-native';
 import { registerReport, VIN } from '../../../../test/factories/report';
 import { createFakeServices } from '../../../../test/fakes/fakeServices';
+import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 
 const OTHER_VIN = '2HKRW1H56JH512846';
@@ -10,7 +11,6 @@ const LABEL = `GVWR 4678 LBS\nVIN: ${VIN}\nTYPE: MPV`;
 let services;
 let vinReader;
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const getField = () => screen.getByLabelText('Enter a VIN');
 const waitUntilReading = () =>
   waitFor(() => expect(vinReader.getCameraProps()?.isReading).toBe(true));

@@ -1,7 +1,8 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { limitStorage, restartOffline } from '../../../../test/deviceStorage';
 import { ACCORD, buildEntry, ROGUE, storeGarage } from '../../../../test/factories/garage';
-import { pressButton, renderWithReport } from '../../../../test/renderGarage';
+import { pressButton } from '../../../../test/pressButton';
+import { renderWithReport } from '../../../../test/renderGarage';
 import { addRecentLookup, recentLookupsStore } from '../../../store/recentLookupsStore';
 import { useSettings } from '../../../store/settingsStore';
 
@@ -12,7 +13,7 @@ async function submitValue(rowName, fieldLabel, text) {
 }
 
 const submitMiles = (text) => submitValue(/Miles a year/, 'Miles you drive in a year', text);
-const submitFuelPrice = (text) => submitValue(/Fuel price/, 'Price a gallon', text);
+const submitFuelPrice = (text) => submitValue(/Fuel price/, 'Price per gallon', text);
 const pressTab = (name) => userEvent.press(screen.getByRole('tab', { name }));
 
 async function chooseOption(name) {
@@ -35,7 +36,7 @@ it('uses the saved miles and fuel price in a report after a restart', async () =
 it('saves a price for electricity', async () => {
   await renderWithReport('Settings');
 
-  await submitValue(/Electricity price/, 'Price a kWh', '0.18');
+  await submitValue(/Electricity price/, 'Price per kWh', '0.18');
 
   expect(await screen.findByText('$0.18 a kWh')).toBeOnTheScreen();
 });

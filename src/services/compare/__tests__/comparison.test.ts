@@ -132,3 +132,23 @@ Saved on Jan 8, 2024
 From LotLantern. Public NHTSA and EPA data, not a vehicle history report.`,
   );
 });
+
+it('does not say that no part is named when the complaints may be incomplete', () => {
+  const data = buildComplaintsResponse({
+    totalCount: 0,
+    componentCounts: [],
+    mayBeIncomplete: true,
+  });
+  const car = buildCar(buildEntry(ACCORD), { complaints: { data } });
+
+  expect(compareWithRogue(car)['Most reported'][1]).toBe('May be incomplete');
+});
+
+it('names the version behind the stars when versions differ', () => {
+  const variants = [buildCrashRating(), buildCrashRating({ variantId: 2, overall: 5 })];
+  const car = buildCar(buildEntry(ACCORD), {
+    ratings: { data: buildRatingsResponse({ variants }) },
+  });
+
+  expect(compareWithRogue(car)['Crash rating'][1]).toBe('4 of 5 overall · SUV AWD');
+});

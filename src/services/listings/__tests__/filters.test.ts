@@ -1,4 +1,5 @@
-import { buildDefaultFilters, formatYearRange, parseYearRange } from '../filters';
+import { buildDefaultFilters } from '../filters';
+import { formatYearRange, parseYearRange } from '../yearRange';
 
 const OUT_OF_RANGE_ERROR = 'Enter a year from 1981 to 2028.';
 

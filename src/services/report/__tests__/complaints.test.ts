@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { buildComplaint, buildComplaintsResponse } from '../../../../test/factories/report';
 import { buildExcerpt, splitAtMatch } from '../complaintSearch';
-import { joinComplaintPages } from '../complaints';
+import { joinComplaintPages, rankComponents } from '../complaints';
 
 const buildPage = (ids) =>
   buildComplaintsResponse({ complaints: ids.map((id) => buildComplaint({ id })) });
@@ -32,4 +32,18 @@ it('keeps the match in the excerpt, wherever it is', () => {
 
 it('finds a match in any case, and treats the search as plain text', () => {
   expect(splitAtMatch('The ABS (pump) failed', 'abs (')).toEqual(['The ', 'ABS (', 'pump) failed']);
+});
+
+it('ranks "Other" after the named parts', () => {
+  const componentCounts = [
+    { component: 'other', count: 9 },
+    { component: 'engine', count: 5 },
+    { component: 'seats', count: 2 },
+  ];
+
+  expect(rankComponents(componentCounts).map(({ component }) => component)).toEqual([
+    'engine',
+    'seats',
+    'other',
+  ]);
 });

@@ -1,6 +1,10 @@
 import { VEHICLE } from '../../../../test/factories/report';
 import { formatVehicleSpecs } from '../vehicleSpecs';
-import { formatModelName, formatVehicleTitleWithTrim } from '../vehicleText';
+import {
+  formatModelName,
+  formatShortVehicleTitle,
+  formatVehicleTitleWithTrim,
+} from '../vehicleText';
 
 it.each([
   ['Silverado', '1500', 'Silverado 1500'],
@@ -26,4 +30,14 @@ it.each([
   [{}, ''],
 ])('lists the specs of %j', (vehicle, expectedSpecs) => {
   expect(formatVehicleSpecs(vehicle)).toBe(expectedSpecs);
+});
+
+it.each([
+  [40, '2019 Chevrolet Silverado 1500 LT'],
+  [30, '2019 Chevrolet Silverado 1500'],
+  [26, '2019 Silverado 1500'],
+])('keeps the model in a title of at most %d characters', (maxLength, expected) => {
+  const vehicle = { year: 2019, make: 'Chevrolet', model: 'Silverado', series: '1500', trim: 'LT' };
+
+  expect(formatShortVehicleTitle(vehicle, maxLength)).toBe(expected);
 });

@@ -22,7 +22,9 @@ describe('formatYearRank', () => {
     [[5, 9, 8, 7, 1, 2, 3], '4th most complaints of 7 years'],
     [[9, 9, 1], 'Tied for most complaints of 3 years'],
     [[5, 5, 9, 1], 'Tied for 2nd most complaints of 4 years'],
-    [[0, 0], 'Tied for fewest complaints of 2 years'],
+    [[1, 1, 9], 'Tied for fewest complaints of 3 years'],
+    [[0, 0], 'No complaints in 2 compared years'],
+    [[4, 4, 4], 'Same number of complaints in all 3 years'],
   ])('ranks the first of %j', (counts, expectedRank) => {
     expect(formatYearRank(buildYears(counts), 2010)).toBe(expectedRank);
   });
