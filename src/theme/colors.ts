@@ -10,6 +10,8 @@ const fixedColors = {
   onFillTint: '#ffffff29',
   scrim: '#000000b3',
   mediaBackground: '#000000',
+  /** Invisible. On Android, gestures pass through a view that has no background. */
+  hitArea: '#00000001',
 };
 
 const darkSchemeColors = {

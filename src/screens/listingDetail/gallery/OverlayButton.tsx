@@ -22,7 +22,7 @@ export function OverlayButton({ icon, label, style, ...props }: OverlayButtonPro
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  target: { alignItems: 'center', justifyContent: 'center' },
+  target: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.hitArea },
   circle: {
     width: 30,
     height: 30,
