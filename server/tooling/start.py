@@ -4,7 +4,7 @@ import os
 import sys
 from urllib.parse import urlsplit
 
-from tooling.databases import DEV_DATABASE_NAME, migrate_database, prepare_database
+from tooling.databases import DEV_DATABASE_NAME, get_server_url, migrate_database, prepare_database
 from tooling.launcher import (
     DEFAULT_HOST,
     DEFAULT_PORT,
@@ -16,12 +16,14 @@ from tooling.launcher import (
 )
 
 LOCAL_DATABASE_NAME = "lotlantern_local"
+MAINTENANCE_DATABASE_PATHS = ("", "/", "/postgres")
 EXPO_PREVIEW_ORIGINS = "http://localhost:8081,http://127.0.0.1:8081"
 
 
 def select_database() -> str:
-    """Return the address of DATABASE_URL's database if that is set, or else of the local one."""
-    if not (database_url := os.environ.get("DATABASE_URL")):
+    """Return DATABASE_URL if it names an application's database, or else the local one's."""
+    database_url = get_server_url()
+    if urlsplit(database_url).path in MAINTENANCE_DATABASE_PATHS:
         return prepare_database(LOCAL_DATABASE_NAME)
     migrate_database(database_url)
     return database_url

@@ -4,13 +4,14 @@ import re
 import socket
 import subprocess
 import sys
+from unittest.mock import AsyncMock
 
 import asyncpg
 import httpx
 import pytest
 from sqlalchemy.exc import ProgrammingError
 
-from tooling import launcher
+from tooling import databases, launcher, start
 from tooling.databases import SERVER_DIRECTORY, build_database_url, get_server_url
 from tooling.processes import LOOPBACK_HOST, find_free_port, run_module
 
@@ -81,6 +82,28 @@ def test_start_refuses_the_database_of_the_sample_data():
     result = run_python("-m", "tooling.start", DATABASE_URL=build_database_url("lotlantern_dev"))
 
     assert (result.returncode, "holds sample data" in result.stderr) == (1, True)
+
+
+@pytest.mark.parametrize(
+    ("path", "expected"),
+    [
+        ("/postgres", "lotlantern_local"),
+        ("/", "lotlantern_local"),
+        ("", "lotlantern_local"),
+        ("/cars", "cars"),
+    ],
+)
+def test_start_never_migrates_the_maintenance_database(monkeypatch, path, expected):
+    server_url = "postgresql://user:password@db.test"
+    migrated_urls = []
+    monkeypatch.setenv("DATABASE_URL", f"{server_url}{path}?sslmode=require")
+    monkeypatch.setattr(databases, "execute_on_server", AsyncMock())
+    for module in (databases, start):
+        monkeypatch.setattr(module, "migrate_database", migrated_urls.append)
+
+    database_url = start.select_database()
+
+    assert [database_url] == migrated_urls == [f"{server_url}/{expected}?sslmode=require"]
 
 
 def test_start_imports_nothing_from_dev():
