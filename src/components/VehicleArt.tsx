@@ -29,10 +29,11 @@ interface VehicleArtProps {
 
 /** Without a body style it shows an icon, because a sedan would be wrong for a pickup. */
 export function VehicleArt({ bodyStyle, width }: VehicleArtProps): ReactElement {
-  const style = [useStyles().art, { width }];
+  const styles = useStyles();
+  const style = [styles.art, { width }];
   if (!bodyStyle) {
     return (
-      <View style={style}>
+      <View style={[style, styles.iconFrame]}>
         <Icon name="car" size={22} color="info" />
       </View>
     );
@@ -60,7 +61,13 @@ export function VehicleThumbnail({ bodyStyle, width }: VehicleArtProps): ReactEl
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  art: { aspectRatio: 2.5, alignItems: 'center', justifyContent: 'center' },
+  art: { aspectRatio: 2.5 },
+  iconFrame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceRaised,
+  },
   tile: {
     aspectRatio: 1.5,
     alignItems: 'center',

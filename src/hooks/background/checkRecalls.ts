@@ -1,6 +1,6 @@
 import { buildRecallsResource } from '../../api/report';
 import type { GarageEntry } from '../../services/garage/garageEntry';
-import { recordRecallCheck } from '../../store/garageStore';
+import { recordRecallCheck, useGarage } from '../../store/garageStore';
 import { buildResourceQuery, isExpired, refreshResource } from '../resourceQuery';
 import { runTasks, type TaskContext } from './runTasks';
 
@@ -23,7 +23,9 @@ export function checkRecalls(
       ? refreshResource(services, queryClient, resource)
       : queryClient.fetchQuery(buildResourceQuery(services, resource)));
     if (!response.isModelMatched) throw new Error('recall check has isModelMatched=false');
-    await recordRecallCheck(id, response);
+    // A decode may have replaced the entry's vehicle meanwhile.
+    const isCurrent = useGarage.getState().entries.some((entry) => entry.query === query);
+    if (isCurrent) await recordRecallCheck(id, response);
   }
   return runTasks(entries, checkEntry, signal);
 }

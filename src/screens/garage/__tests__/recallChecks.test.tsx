@@ -10,6 +10,7 @@ import {
   readStoredEntries,
   ROGUE,
 } from '../../../../test/factories/garage';
+import { buildRecallsResponse } from '../../../../test/factories/report';
 import { pressButton } from '../../../../test/pressButton';
 import { renderGarage } from '../../../../test/renderGarage';
 
@@ -148,4 +149,23 @@ it("replaces a dealer's description, and its count, once the VIN decodes", async
   expect(await readStoredEntries()).toMatchObject([
     { ...details, query: ROGUE, hasNewRecall: false },
   ]);
+});
+
+it("ignores a late count for a dealer's description that a decode has replaced", async () => {
+  const dealerQuery = { year: 2017, make: 'Nissan', model: 'Rogue Sport', vin: ROGUE.vin };
+  let answerDealerQuery;
+  const lateResponse = new Promise((resolve) => (answerDealerQuery = resolve));
+  const configureApi = (api) =>
+    api.respondWith('/recalls', ({ model }) =>
+      model === 'Rogue' ? buildRecallsResponse() : lateResponse,
+    );
+  await renderGarage([buildEntry(dealerQuery, { lastRecallCount: null, lastCheckedAt: null })], {
+    configureApi,
+  });
+  await screen.findByText('1 recall');
+
+  answerDealerQuery(buildRecallsOfCount(5));
+  await waitForCachedRecords(7);
+
+  expect(await readStoredEntries()).toMatchObject([{ lastRecallCount: 1, hasNewRecall: false }]);
 });
