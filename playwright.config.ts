@@ -53,6 +53,10 @@ export default defineConfig({
     actionTimeout: 20_000,
     launchOptions: getChromiumLaunchOptions(),
   },
-  projects: [{ name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' }, ...screenshotProjects],
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['screenshots/**', 'benchmarks/**'] },
+    { name: 'benchmark', testDir: 'e2e/benchmarks' },
+    ...screenshotProjects,
+  ],
   webServer: process.env.E2E_BASE_URL ? [] : servers,
 });
