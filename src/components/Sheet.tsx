@@ -19,6 +19,7 @@ import { t } from '../i18n';
 import { createThemedStyles, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { useSheetRegistration } from './SheetProvider';
 import { useCloseOnBlur } from './useCloseOnBlur';
 
 export const IsInsideSheetContext = createContext(false);
@@ -54,6 +55,7 @@ export function Sheet({
     return true;
   });
   useCloseOnBlur(isOpen, onClose);
+  useSheetRegistration(isOpen);
 
   useEffect(() => {
     if (isOpen) {

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   DefaultTheme,
@@ -6,6 +5,7 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { type ReactElement, useContext, useMemo } from 'react';
+import { SheetProvider } from '../components/SheetProvider';
 import { useSystemAppearance } from '../hooks/useSystemAppearance';
 import { colorsByScheme, ThemeContext } from '../theme';
 import { BackgroundSync } from './BackgroundSync';
@@ -29,9 +29,9 @@ export function AppNavigation({ initialState }: { initialState?: InitialState })
       initialState={initialState}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <RootNavigator />
-      </BottomSheetModalProvider>
+      </SheetProvider>
       <ToastHost />
       <BackgroundSync />
     </NavigationContainer>

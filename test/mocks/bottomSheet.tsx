@@ -1,3 +1,4 @@
+import { Portal } from '@gorhom/portal';
 import { useImperativeHandle, useState } from 'react';
 
 export {
@@ -5,9 +6,10 @@ export {
   TextInput as BottomSheetTextInput,
 } from 'react-native';
 
-export const BottomSheetModalProvider = ({ children }) => children;
+export { PortalProvider as BottomSheetModalProvider } from '@gorhom/portal';
 
-// The library's own mock always shows its content; this one shows it only while presented.
+// The library's own mock always shows its content; this one shows it only while presented,
+// and outside the screen, as the real one does.
 export function BottomSheetModal({ ref, children, onDismiss }) {
   const [isPresented, setIsPresented] = useState(false);
   useImperativeHandle(ref, () => ({
@@ -17,5 +19,5 @@ export function BottomSheetModal({ ref, children, onDismiss }) {
       onDismiss();
     },
   }));
-  return isPresented ? children : null;
+  return isPresented ? <Portal>{children}</Portal> : null;
 }

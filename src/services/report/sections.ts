@@ -26,14 +26,14 @@ export function formatFailureCause({ kind }: ApiError, agency: string): string {
   return t(kind === 'timeout' ? 'report.failure.timeout' : 'report.failure.failed', { agency });
 }
 
-/** "Searched as: Silverado, Silverado 1500", or null if no name was searched. */
+/** Null if no name was searched. Names are quoted, or EPA's "6" would read as a count. */
 export function formatSearchedNames(searchedNames: string[]): string | null {
   if (searchedNames.length === 0) return null;
   const shownNames = searchedNames.filter(
     (_, index) =>
       index === 0 || searchedNames.slice(0, index + 1).join(', ').length <= MAX_SHOWN_NAMES_LENGTH,
   );
-  const names = shownNames.join(', ');
+  const names = shownNames.map((name) => `“${name}”`).join(', ');
   const count = searchedNames.length - shownNames.length;
   return count > 0
     ? t('report.source.searchedWithMore', { names, count })

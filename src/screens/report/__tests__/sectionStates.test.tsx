@@ -29,7 +29,7 @@ describe.each([
     await openReport(createReportServices(), { section });
 
     expect(screen.getByText(new RegExp(`^Source: ${agency} · Updated `))).toBeVisible();
-    expect(screen.getByText('Searched as: Rogue')).toBeVisible();
+    expect(screen.getByText('Searched as: “Rogue”')).toBeVisible();
     expect(screen.getByText(/not a vehicle history report/)).toBeVisible();
   });
 
