@@ -21,11 +21,12 @@ const servers = [
     command: `poetry -C server run python -m dev --temporary-database --host 127.0.0.1 --port ${API_PORT}`,
     url: `http://127.0.0.1:${API_PORT}/health`,
     timeout: 180_000,
+    env: { LOG_LEVEL: 'warning' },
     gracefulShutdown: { signal: 'SIGTERM', timeout: 15_000 },
   },
   {
     // --clear, because Metro's cache keeps the EXPO_PUBLIC_ values of the previous export.
-    command: `expo export dev --clear --platform web --output-dir ${EXPORT_DIRECTORY} && serve dev/${EXPORT_DIRECTORY} --single --no-request-logging --listen tcp://127.0.0.1:${WEB_PORT}`,
+    command: `expo export --clear --platform web --output-dir ${EXPORT_DIRECTORY} dev && serve dev/${EXPORT_DIRECTORY} --single --no-request-logging --listen tcp://127.0.0.1:${WEB_PORT}`,
     url: `http://127.0.0.1:${WEB_PORT}`,
     timeout: 600_000,
     env: {

@@ -1,10 +1,11 @@
 import { AUSTIN_LOCATION } from '../../test/factories/listings';
-import { pressButton } from '../../test/pressButton';
 import { failRequests, hangRequests, overrideResponse } from '../support/api';
 import { denyLocation, getCards, ROGUE_SEARCH_PATH } from '../support/listings';
 import { expect, test } from '../support/screenshots';
 
 const NO_CARS = { listings: [], totalCount: 0, hasNextPage: false };
+
+const pressButton = (page, name) => page.getByRole('button', { name, exact: true }).click();
 
 test.describe('without a location', () => {
   test('location prompt', async ({ page, captureScreen }) => {

@@ -45,7 +45,7 @@ def create_app(
 
     @asynccontextmanager
     async def run_lifespan(_: FastAPI) -> AsyncIterator[dict[str, AppState]]:
-        configure_logging()
+        configure_logging(settings.log_level)
         async with open_app_state(settings, transport, clock) as state, run_scheduler(state, jobs):
             yield {"app_state": state}
 

@@ -12,7 +12,7 @@ from lotlantern.errors import ApiError
 _HANDLER_NAME = "lotlantern"
 
 
-def configure_logging() -> None:
+def configure_logging(level: str = "info") -> None:
     """Send every logger's output through one formatter, and silence those that print URLs."""
     shared_processors: list[Processor] = [
         structlog.processors.add_log_level,
@@ -22,11 +22,12 @@ def configure_logging() -> None:
     renderer = structlog.processors.JSONRenderer()
     structlog.configure(
         processors=[*shared_processors, renderer],
-        wrapper_class=structlog.make_filtering_bound_logger(logging.INFO),
+        wrapper_class=structlog.make_filtering_bound_logger(level),
         logger_factory=lambda *_: structlog.WriteLogger(sys.stderr),
     )
     handler = _StandardErrorHandler()
     handler.name = _HANDLER_NAME
+    handler.setLevel(level.upper())
     handler.addFilter(_is_free_of_urls)
     handler.setFormatter(
         structlog.stdlib.ProcessorFormatter(

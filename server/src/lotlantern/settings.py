@@ -1,7 +1,7 @@
 """Server settings, read from environment variables of the same name in upper case."""
 
 from pathlib import Path
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
@@ -20,6 +20,7 @@ class Settings(BaseSettings):
     # Refreshing a full Garage takes 100 vehicles times 6 requests.
     rate_limit_per_minute: int = Field(default=1200, ge=0)
     cors_origins: Annotated[list[str], NoDecode] = []
+    log_level: Literal["info", "warning", "error"] = "info"
     section_timeout_seconds: float = Field(default=10, gt=0)
     # Longer than a section's timeout, so that a slow fetch still fills the cache for the retry.
     fetch_timeout_seconds: float = Field(default=30, gt=0)

@@ -81,3 +81,14 @@ async def test_unhandled_exception_is_logged_with_its_type_and_frames(app, capfd
     [event] = [json.loads(line) for line in lines if "unhandled_exception" in line]
     assert event["exceptions"][0]["type"] == "RuntimeError"
     assert event["exceptions"][0]["frames"][-1].endswith("in raise_with_url")
+
+
+async def test_warning_level_leaves_out_request_lines(app, settings, capfd):
+    settings.log_level = "warning"
+
+    async with run_server(app) as client:
+        await client.get("/vin/2HGFC2F57HH654321")
+
+    output = capfd.readouterr().err
+    assert '"event": "fetch_failed"' in output
+    assert '"event": "request"' not in output
