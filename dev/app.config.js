@@ -1,4 +1,10 @@
+const path = require('node:path');
 const { expo } = require('../app.json');
 
-// Asset paths in the root config are relative to the root, which is this directory's parent.
-module.exports = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+// The root config's asset paths are relative to the root, not to this directory.
+const resolveAssetPath = (_, value) =>
+  typeof value === 'string' && value.startsWith('./assets/')
+    ? path.resolve(__dirname, '..', value)
+    : value;
+
+module.exports = JSON.parse(JSON.stringify(expo), resolveAssetPath);
