@@ -5,7 +5,7 @@ import { buildRecallsResponse } from '../../test/factories/report';
 import { pressButton } from '../../test/pressButton';
 import { renderApp } from '../../test/renderApp';
 import { createReportServices, waitUntilLoaded } from '../../test/reportScreen';
-import { createListingServices } from '../screens/listings/__tests__/helpers';
+import { createListingServices } from '../screens/listings/__tests__/listingFixtures';
 
 async function shareSavedCopy({ sharing }) {
   await screen.findAllByText(/^Saved on/);

@@ -4,7 +4,7 @@ import { buildListingResponse } from '../../../../test/factories/listings';
 import { webViewCommands } from '../../../../test/mocks/webView';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
-import { createListingServices } from '../../listings/__tests__/helpers';
+import { createListingServices } from '../../listings/__tests__/listingFixtures';
 
 const DEALER_URL = 'https://www.bartoncreek.example/cars/rogue-sv';
 const FINANCING_URL = 'https://loans.example/apply';

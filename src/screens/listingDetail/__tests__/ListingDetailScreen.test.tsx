@@ -5,7 +5,7 @@ import { registerListings, storeSearchSettings } from '../../../../test/fakes/fa
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import { useGarage } from '../../../store/garageStore';
-import { createListingServices } from '../../listings/__tests__/helpers';
+import { createListingServices } from '../../listings/__tests__/listingFixtures';
 
 const LISTING_PATH = '/listings/rogue-sv';
 const DELISTED_TITLE = 'This car is no longer listed';

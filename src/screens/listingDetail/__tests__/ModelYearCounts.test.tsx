@@ -8,7 +8,7 @@ import {
 } from '../../../../test/factories/report';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
-import { createListingServices } from '../../listings/__tests__/helpers';
+import { createListingServices } from '../../listings/__tests__/listingFixtures';
 
 const ZERO_COUNT_PATTERN = /^(0 |No open recalls|No complaints)/;
 

@@ -3,7 +3,7 @@ import { storeSearchSettings } from '../../../../test/fakes/fakeListings';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
 import { useSettings } from '../../../store/settingsStore';
-import { chooseOption, createListingServices, getLastSearch, ROGUE } from './helpers';
+import { chooseOption, createListingServices, getLastSearch, ROGUE } from './listingFixtures';
 
 let services;
 

@@ -4,7 +4,7 @@ import { createFakeLocationProvider } from '../../../../test/fakes/fakeLocationP
 import { createFakeNetwork } from '../../../../test/fakes/fakeNetwork';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
-import { createListingServices, getLastSearch, ROGUE } from './helpers';
+import { createListingServices, getLastSearch, ROGUE } from './listingFixtures';
 
 const DENIED_MESSAGE = 'Location is off for LotLantern. Enter a ZIP code instead.';
 const DEVICE_LOCATION = { lat: 30.25, lng: -97.77, postal: null, placeName: null };

@@ -8,7 +8,7 @@ import {
 import { registerListings, storeSearchSettings } from '../../../../test/fakes/fakeListings';
 import { pressButton } from '../../../../test/pressButton';
 import { renderApp } from '../../../../test/renderApp';
-import { createListingServices, getLastSearch, ROGUE } from './helpers';
+import { createListingServices, getLastSearch, ROGUE } from './listingFixtures';
 
 let services;
 
