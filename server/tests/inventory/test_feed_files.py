@@ -114,3 +114,11 @@ def test_corrupted_file_is_refused_or_has_every_row_accounted_for(index, inserti
         feed = read_feed((TEXT[:index] + insertion + TEXT[index:]).encode())
 
         assert len(feed.cars) + len(feed.bad_rows) == feed.row_count >= 2
+
+
+def test_full_width_characters_are_read_as_ascii():
+    make, price = "\uff2b\uff29\uff21", "\uff19\uff15\uff10\uff10"
+
+    feed = read_feed(f"{HEADER}\n5N1AT2MV0HC000001,2017,{make},Soul,{price},74210,EX".encode())
+
+    assert [(car.make, car.price) for car in feed.cars] == [("KIA", 9500)]

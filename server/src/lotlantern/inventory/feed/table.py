@@ -18,6 +18,8 @@ MAX_LINE_PREFIX = 20_000
 VIN_PATTERN = re.compile(r"[A-HJ-NPR-Z0-9]{17}")
 DELIMITERS = ",\t|;"
 REQUIRED_COLUMNS = (Column.YEAR, Column.MAKE, Column.MODEL, Column.PRICE, Column.MILEAGE)
+# Not NFKC, which would also append a superscript to a price and "TM" to a model name.
+FULL_WIDTH_TO_ASCII = {code + 0xFEE0: code for code in range(0x21, 0x7F)}
 
 
 @dataclass(frozen=True)
@@ -44,7 +46,7 @@ class Record:
 
 
 def clean_cell(cell: str) -> str:
-    text = " ".join(cell.split())
+    text = " ".join(cell.translate(FULL_WIDTH_TO_ASCII).split())
     if not text.isprintable():
         text = "".join(filter(str.isprintable, text)).strip()
     # Spreadsheets force a cell to be text with 'value or ="value".
